@@ -1,0 +1,25 @@
+const forNode = {
+  configFile: false,
+  presets: [
+    ['@babel/preset-env', {targets: {node: 'current'}}],
+    '@babel/preset-typescript',
+  ],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/test/native/'],
+      transform: {'\\.[jt]s$': ['babel-jest', forNode]},
+      setupFiles: ['<rootDir>/test/support/seed-properties.ts'],
+    },
+    {
+      displayName: 'native',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+    },
+  ],
+};
