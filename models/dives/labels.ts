@@ -1,0 +1,48 @@
+import {isPresent} from '../collections';
+import {fold} from '../text';
+import type {DiveData} from './dive';
+
+/** What the logbook can be browsed by, and suggests while typing. */
+export const LABEL_KINDS = ['location', 'site', 'buddy', 'tag'] as const;
+export type LabelKind = (typeof LABEL_KINDS)[number];
+
+/** "Marta, Jonas" is two names. Repeats are dropped, whatever their case. */
+export function splitNames(text: string): string[] {
+  return withoutRepeats(
+    text
+      .split(/[,;]/)
+      .map(name => name.trim())
+      .filter(name => name !== ''),
+  );
+}
+
+export function withoutRepeats(names: readonly string[]): string[] {
+  const folded = names.map(fold);
+  return names.filter((name, index) => folded.indexOf(fold(name)) === index);
+}
+
+export function labelsOf(dive: DiveData): Record<LabelKind, string[]> {
+  return {
+    location: [dive.location].filter(isPresent),
+    site: [dive.site].filter(isPresent),
+    buddy: splitNames(dive.buddy ?? ''),
+    tag: dive.tags,
+  };
+}
+
+export function searchTextOf(dive: DiveData): string {
+  return fold(
+    [dive.site, dive.location, dive.buddy, ...dive.tags, dive.notes]
+      .filter(isPresent)
+      .join('\n'),
+  );
+}
+
+const MAX_SEARCH_WORDS = 50;
+
+/** A dive matches when its search text holds every one of these. */
+export function searchWords(query: string): string[] {
+  return [...new Set(fold(query).split(/\s+/))]
+    .filter(word => word !== '')
+    .slice(0, MAX_SEARCH_WORDS);
+}

@@ -1,0 +1,42 @@
+/** Letters that Unicode does not split into a base letter and an accent. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  þ: 'th',
+  ς: 'σ',
+  '’': "'",
+};
+const SPECIAL_LETTER = new RegExp(
+  `[${Object.keys(PLAIN_LETTERS).join('')}]`,
+  'g',
+);
+const ACCENT = /[\u0300-\u036f]/g;
+
+/** Drops case and accents, so that "lodz" finds "Łódź". */
+export function fold(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(ACCENT, '')
+    .replace(SPECIAL_LETTER, letter => PLAIN_LETTERS[letter] ?? letter);
+}
+
+// With the `u` flag, a surrogate range matches only unpaired halves.
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+/** PostgreSQL refuses a NUL or half an emoji anywhere in a JSON value. */
+export function isStorable(text: string): boolean {
+  return !UNSTORABLE.test(text);
+}
+
+/** Orders ids, dates and times the same way on every device, which `localeCompare` does not. */
+export function compareText(a: string, b: string): number {
+  return Number(a > b) - Number(a < b);
+}

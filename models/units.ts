@@ -1,0 +1,133 @@
+export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
+export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
+
+interface Scale {
+  /** shown = stored × factor + offset */
+  factor: number;
+  offset: number;
+  /** Decimals that a diver cares about. */
+  decimals: number;
+}
+
+const scale = (decimals: number, factor = 1, offset = 0): Scale => ({
+  factor,
+  offset,
+  decimals,
+});
+
+const UNITS = {
+  m: scale(1),
+  ft: scale(0, 3.281),
+  celsius: scale(1),
+  fahrenheit: scale(0, 9 / 5, 32),
+  kg: scale(2),
+  lb: scale(1, 2.205),
+  bar: scale(0),
+  psi: scale(0, 14.504),
+  cm: scale(0),
+  inch: scale(0, 1 / 2.54),
+  litre: scale(1),
+  mm: scale(1),
+  min: scale(0),
+} satisfies Record<string, Scale>;
+export type Unit = keyof typeof UNITS;
+
+export interface Range {
+  min: number;
+  max: number;
+}
+
+/** Every measured value: its unit in each system, and its range in the metric one. */
+export const QUANTITIES = {
+  depth: {metric: 'm', imperial: 'ft', min: 0, max: 330},
+  duration: {metric: 'min', imperial: 'min', min: 1, max: 600},
+  temperature: {metric: 'celsius', imperial: 'fahrenheit', min: -2, max: 40},
+  lead: {metric: 'kg', imperial: 'lb', min: 0, max: 40},
+  pressure: {metric: 'bar', imperial: 'psi', min: 0, max: 350},
+  tankVolume: {metric: 'litre', imperial: 'litre', min: 1, max: 50},
+  thickness: {metric: 'mm', imperial: 'mm', min: 0, max: 15},
+  bodyWeight: {metric: 'kg', imperial: 'lb', min: 20, max: 250},
+  height: {metric: 'cm', imperial: 'inch', min: 100, max: 240},
+} as const satisfies Record<string, Record<UnitSystem, Unit> & Range>;
+export type Quantity = keyof typeof QUANTITIES;
+
+export function unitOf(quantity: Quantity, system: UnitSystem): Unit {
+  return QUANTITIES[quantity][system];
+}
+
+export function fromMetric(stored: number, unit: Unit): number {
+  return stored * UNITS[unit].factor + UNITS[unit].offset;
+}
+
+export function toMetric(shown: number, unit: Unit): number {
+  return (shown - UNITS[unit].offset) / UNITS[unit].factor;
+}
+
+/** Rounds half up, also where binary fractions leave a half a hair short. */
+export function roundTo(value: number, decimals: number): number {
+  const shift = 10 ** decimals;
+  // Adding 0 turns -0 into 0, which would otherwise print as "-0".
+  return Math.round(value * shift + 1e-9) / shift + 0;
+}
+
+/** A stored value as the diver reads it. */
+export function shownValue(
+  quantity: Quantity,
+  stored: number,
+  system: UnitSystem,
+): number {
+  const unit = unitOf(quantity, system);
+  const exact = fromMetric(stored, unit);
+  const inTenths = roundTo(exact, 1);
+  // A value typed in this unit reads back as typed: 60.5 ft stays 60.5 ft.
+  return Math.abs(exact - inTenths) < 1e-9 && !Number.isInteger(stored * 2)
+    ? inTenths
+    : roundTo(exact, UNITS[unit].decimals);
+}
+
+/** The limits as error messages state them, in whole units. */
+export function shownRange(quantity: Quantity, system: UnitSystem): Range {
+  const {min, max} = QUANTITIES[quantity];
+  const unit = unitOf(quantity, system);
+  return {
+    min: roundTo(fromMetric(min, unit), 0),
+    max: roundTo(fromMetric(max, unit), 0),
+  };
+}
+
+/**
+ * A typed value as it is stored: converted, not rounded. The shown limits
+ * (1083 ft, 28 °F) lie just outside the metric ones, so they are clamped.
+ * Anything further out is left for the schema to refuse.
+ */
+export function storedValue(
+  quantity: Quantity,
+  typed: number,
+  system: UnitSystem,
+): number {
+  const stored = toMetric(typed, unitOf(quantity, system));
+  const shown = shownRange(quantity, system);
+  const {min, max} = QUANTITIES[quantity];
+  return typed < shown.min || typed > shown.max
+    ? stored
+    : Math.min(max, Math.max(min, stored));
+}
+
+export const INCHES_PER_FOOT = 12;
+
+export function feetAndInches(heightCm: number): {
+  feet: number;
+  inches: number;
+} {
+  const total = roundTo(fromMetric(heightCm, 'inch'), 0);
+  return {
+    feet: Math.floor(total / INCHES_PER_FOOT),
+    inches: total % INCHES_PER_FOOT,
+  };
+}
+
+/** Reads a typed number with a decimal comma or point; null for anything else. */
+export function parseTypedNumber(text: string): number | null {
+  const plain = text.trim().replace('−', '-').replace(',', '.');
+  return /^[-+]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : null;
+}
