@@ -35,6 +35,9 @@ export interface Network {
   watch(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
+export type FontName =
+  'SourceSans3-Regular' | 'SourceSans3-Semibold' | 'SourceSans3-Bold';
+
 /** The app's private files. Paths are relative, as iOS moves the folder on each update. */
 export interface FileStore {
   /** Copies a picked file out of the picker's cache, creating folders as needed. */
@@ -45,6 +48,8 @@ export interface FileStore {
   remove(path: string): Promise<void>;
   /** An address that `Image` can show. */
   uriOf(path: string): Promise<string>;
+  /** The bytes of a TrueType font that ships with the app. */
+  readFont(name: FontName): Promise<Uint8Array>;
 }
 
 export interface TransferRequest {
