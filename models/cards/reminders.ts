@@ -1,0 +1,33 @@
+import {addDays, localInstant} from '../calendar';
+import {isContinued} from './cover';
+import type {Insurance} from './insurance';
+
+const DAYS_BEFORE_END = [30, 7];
+const TIME_OF_DAY = '09:00';
+
+export interface ExpiryReminder {
+  policy: Insurance;
+  daysLeft: number;
+  atEpochMs: number;
+}
+
+/** The reminders still to come, soonest first. */
+export function expiryReminders(
+  policies: readonly Insurance[],
+  nowMs: number,
+): ExpiryReminder[] {
+  return policies
+    .filter(policy => !isContinued(policy, policies))
+    .flatMap(policy =>
+      DAYS_BEFORE_END.map(daysLeft => ({
+        policy,
+        daysLeft,
+        atEpochMs: localInstant(
+          addDays(policy.validTo, -daysLeft),
+          TIME_OF_DAY,
+        ),
+      })),
+    )
+    .filter(reminder => reminder.atEpochMs > nowMs)
+    .sort((a, b) => a.atEpochMs - b.atEpochMs);
+}

@@ -1,0 +1,25 @@
+import {findKnownLevel, knownLevelsOf} from '../../../models/cards/levels';
+
+test.each([
+  ['PADI', 'Open Water Diver', false, 18],
+  [' padi', 'advanced open water ', true, 30],
+  ['PADI', 'Scuba Diver', false, 12],
+  ['CMAS', 'One Star', false, 20],
+  ['NAUI', 'Advanced', true, 30],
+  ['RAID', 'Advanced', true, 35],
+  ['FFESSM', 'Niveau 3', true, 60],
+  ['SSI', 'Nitrox', false, null],
+])('%s %s', (agency, level, aboveEntryLevel, depthLimitM) => {
+  expect(findKnownLevel(agency, level)).toMatchObject({
+    aboveEntryLevel,
+    depthLimitM,
+  });
+});
+
+test('nothing is guessed for another agency or level', () => {
+  expect(findKnownLevel('PADI', 'Two Star')).toBeNull();
+  expect(knownLevelsOf('Harbour Club').map(known => known.level)).toEqual([
+    'Nitrox',
+    'Drysuit',
+  ]);
+});
