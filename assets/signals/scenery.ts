@@ -1,4 +1,4 @@
-import {CANVAS, circle, flat, inked, stack} from './drawing';
+import {CANVAS, flat, inked, stack} from './drawing';
 
 const SQUARE = `M0 0H${CANVAS}V${CANVAS}H0Z`;
 
