@@ -69,3 +69,22 @@ export function stampEdit(
   }
   return {...record, data, at};
 }
+
+/** Undoes a clock that runs ahead. Gives the same object if no stamp is above the ceiling. */
+export function lowerStamps(record: SyncRecord, ceiling: number): SyncRecord {
+  if (highestStamp([record]) <= ceiling) {
+    return record;
+  }
+  const at = {...record.at};
+  for (const [field, stamp] of Object.entries(at)) {
+    at[field] = Math.min(stamp, ceiling);
+  }
+  return {...record, at};
+}
+
+export function highestStamp(records: readonly SyncRecord[]): number {
+  return records.reduce(
+    (highest, {at}) => Math.max(highest, ...Object.values(at)),
+    0,
+  );
+}

@@ -1,10 +1,14 @@
 import type {RecordType} from '../../models/sync/record-types';
 import type {SqlDriver, Statement, Unsubscribe} from '../ports';
+import {createQueue} from '../tasks';
 import {migrate} from './migrations';
 import type {Reader} from './sql';
 
-/** What a commit changed, so that only the screens that show it read again. */
-export type Topic = RecordType | 'outbox' | 'photoFile' | 'localValue';
+/**
+ * What a commit changed, so that only the screens that show it read again.
+ * `edit` marks the diver's own changes to records, as against pulled ones.
+ */
+export type Topic = RecordType | 'edit' | 'outbox' | 'photoFile' | 'localValue';
 
 export interface Commit {
   statements: Statement[];
@@ -20,23 +24,19 @@ export interface Database extends Reader {
 export async function openDatabase(driver: SqlDriver): Promise<Database> {
   await migrate(driver);
   const listeners = new Set<(topics: readonly Topic[]) => void>();
-  let queue: Promise<unknown> = Promise.resolve();
+  const enqueue = createQueue();
 
   return {
     query: (sql, params) => driver.query(sql, params),
 
-    write(prepare) {
-      const done = queue.then(async () => {
+    write: prepare =>
+      enqueue(async () => {
         const {statements, topics} = await prepare();
         if (statements.length > 0) {
           await driver.batch(statements);
           listeners.forEach(listener => listener(topics));
         }
-      });
-      // The caller gets the failure; later writes still run.
-      queue = done.catch(() => {});
-      return done;
-    },
+      }),
 
     subscribe(listener) {
       listeners.add(listener);

@@ -34,8 +34,10 @@ const MIGRATIONS: readonly string[][] = [
       id TEXT NOT NULL PRIMARY KEY,
       upload_state TEXT NOT NULL,
       attempts INTEGER NOT NULL DEFAULT 0,
-      retry_at INTEGER NOT NULL DEFAULT 0
+      retry_at INTEGER NOT NULL DEFAULT 0,
+      hidden_since INTEGER
     )`,
+    "CREATE INDEX photo_files_unsent ON photo_files (attempts) WHERE upload_state <> 'uploaded'",
 
     `CREATE TABLE dives (
       id TEXT NOT NULL PRIMARY KEY,

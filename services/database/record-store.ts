@@ -107,7 +107,10 @@ export function createRecordStore(
         );
         return {
           statements: [...records.statements, ...outbox, ...local.statements],
-          topics: [...records.topics, 'outbox', ...local.topics],
+          topics:
+            edited.size > 0
+              ? [...records.topics, 'edit', 'outbox', ...local.topics]
+              : local.topics,
         };
       }),
   };
