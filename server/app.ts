@@ -1,0 +1,36 @@
+import express, {type Express} from 'express';
+import helmet from 'helmet';
+import {accountRoutes} from './accounts/routes';
+import {requireAccount} from './auth/require-account';
+import {authRoutes} from './auth/routes';
+import type {ServerContext} from './context';
+import {query} from './database';
+import {answerErrors, ApiError} from './errors';
+import {logRequests} from './logging';
+import {photoRoutes} from './photos/routes';
+import {syncRoutes} from './sync/routes';
+
+export function createApp(context: ServerContext): Express {
+  const app = express();
+  // No answer is cached, so hashing each one would be wasted.
+  app.disable('etag');
+  app.use(helmet(), logRequests(context.logger));
+
+  app.get('/health', async (_request, response) => {
+    await query(context.pool, 'SELECT 1');
+    response.json({ok: true});
+  });
+  app.use(authRoutes(context));
+
+  // Every route below this line is private.
+  app.use(requireAccount(context));
+  app.use(syncRoutes(context));
+  app.use(photoRoutes(context));
+  app.use(accountRoutes(context));
+
+  app.use(() => {
+    throw new ApiError('not_found', 'There is no such route.');
+  });
+  app.use(answerErrors(context.logger));
+  return app;
+}

@@ -1,0 +1,82 @@
+-- Up Migration
+
+-- Everything an account owns cascades from this row, which is also the lock
+-- that its writers queue on.
+CREATE TABLE accounts (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  email text NOT NULL UNIQUE,
+  created_at timestamptz NOT NULL,
+  version bigint NOT NULL DEFAULT 0,
+  anchor text,
+  record_count integer NOT NULL DEFAULT 0
+);
+
+CREATE TABLE sign_in_codes (
+  email text PRIMARY KEY,
+  digest text NOT NULL,
+  tries integer NOT NULL DEFAULT 0,
+  expires_at timestamptz NOT NULL
+);
+
+-- One signed-in device. Each rotation of its refresh token is a generation.
+CREATE TABLE sign_ins (
+  id uuid PRIMARY KEY,
+  account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  generation integer NOT NULL,
+  expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON sign_ins (account_id);
+
+CREATE TABLE refresh_tokens (
+  digest text PRIMARY KEY,
+  sign_in_id uuid NOT NULL REFERENCES sign_ins ON DELETE CASCADE,
+  generation integer NOT NULL
+);
+CREATE INDEX ON refresh_tokens (sign_in_id);
+
+CREATE TABLE access_tokens (
+  digest text PRIMARY KEY,
+  sign_in_id uuid NOT NULL REFERENCES sign_ins ON DELETE CASCADE,
+  expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON access_tokens (sign_in_id);
+
+CREATE TABLE records (
+  account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  id uuid NOT NULL,
+  version bigint NOT NULL,
+  -- The record as it travels. Unlike jsonb, json is sent on without conversion.
+  body json NOT NULL,
+  bytes integer NOT NULL,
+  -- Not a foreign key, as a child can arrive before its parent.
+  parent_id uuid,
+  -- When the server learnt of the deletion, since a phone's clock may be wrong.
+  deleted_since timestamptz,
+  erased boolean NOT NULL,
+  PRIMARY KEY (id, account_id)
+);
+CREATE INDEX ON records (account_id, version);
+CREATE INDEX ON records (parent_id) WHERE parent_id IS NOT NULL;
+CREATE INDEX ON records (account_id, deleted_since)
+  WHERE deleted_since IS NOT NULL AND NOT erased;
+
+CREATE TABLE anchors (
+  account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  anchor text NOT NULL,
+  PRIMARY KEY (account_id, anchor)
+);
+
+CREATE TABLE photo_files (
+  account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  id uuid NOT NULL,
+  format text NOT NULL,
+  bytes integer NOT NULL,
+  PRIMARY KEY (account_id, id)
+);
+
+-- The layout that rate-limiter-flexible expects.
+CREATE TABLE rate_counters (
+  key varchar(255) PRIMARY KEY,
+  points integer NOT NULL DEFAULT 0,
+  expire bigint
+);

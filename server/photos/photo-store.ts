@@ -1,0 +1,93 @@
+import {rm} from 'node:fs/promises';
+import type {PoolClient} from 'pg';
+import {lockAccount} from '../accounts/accounts';
+import type {ServerContext} from '../context';
+import {query, transaction} from '../database';
+import {ApiError} from '../errors';
+import {cleanImage} from './clean-image';
+import {photoPath, writeWhole} from './photo-folder';
+
+export function photoNotFound(): ApiError {
+  return new ApiError('not_found', 'This account has no such photo.');
+}
+
+/** Stores the file of a photo whose record has synced. A repeat replaces it and is counted once. */
+export async function storePhoto(
+  {pool, photoDirectory, limits}: ServerContext,
+  accountId: string,
+  id: string,
+  source: string | Uint8Array,
+): Promise<void> {
+  const {format, content} = await cleanImage(source, limits.photoPixels);
+  await transaction(pool, async db => {
+    await lockAccount(db, accountId);
+    const [photo] = await query<{otherBytes: number}>(
+      db,
+      `SELECT (
+         SELECT coalesce(sum(bytes), 0) FROM photo_files WHERE account_id = $1 AND id <> $2
+       ) AS "otherBytes"
+       FROM records
+       WHERE account_id = $1 AND id = $2 AND body->>'type' = 'photo' AND NOT erased`,
+      [accountId, id],
+    );
+    if (!photo) {
+      throw photoNotFound();
+    }
+    if (photo.otherBytes + content.length > limits.accountPhotoBytes) {
+      throw new ApiError(
+        'photo_storage_full',
+        'This account has no room for more photos.',
+      );
+    }
+    await query(
+      db,
+      `INSERT INTO photo_files (account_id, id, format, bytes) VALUES ($1, $2, $3, $4)
+       ON CONFLICT (account_id, id) DO UPDATE SET format = $3, bytes = $4`,
+      [accountId, id, format, content.length],
+    );
+    await writeWhole(photoPath(photoDirectory, accountId, id), content);
+  });
+}
+
+/** Finds a photo's file, unless the photo or what it belongs to is deleted. */
+export async function findPhoto(
+  {pool, photoDirectory}: ServerContext,
+  accountId: string,
+  id: string,
+): Promise<{file: string; contentType: string}> {
+  const [photo] = await query<{format: string}>(
+    pool,
+    `SELECT format FROM photo_files file
+     JOIN records photo USING (account_id, id)
+     LEFT JOIN records parent ON parent.account_id = $1 AND parent.id = photo.parent_id
+     WHERE file.account_id = $1 AND file.id = $2
+       AND photo.deleted_since IS NULL AND parent.deleted_since IS NULL`,
+    [accountId, id],
+  );
+  if (!photo) {
+    throw photoNotFound();
+  }
+  return {
+    file: photoPath(photoDirectory, accountId, id),
+    contentType: `image/${photo.format}`,
+  };
+}
+
+/** Erases the files of those records that have one. */
+export async function erasePhotos(
+  db: PoolClient,
+  directory: string,
+  accountId: string,
+  recordIds: readonly string[],
+): Promise<void> {
+  const photos = await query<{id: string}>(
+    db,
+    'DELETE FROM photo_files WHERE account_id = $1 AND id = ANY($2) RETURNING id',
+    [accountId, recordIds],
+  );
+  await Promise.all(
+    photos.map(({id}) =>
+      rm(photoPath(directory, accountId, id), {force: true}),
+    ),
+  );
+}

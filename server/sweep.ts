@@ -1,0 +1,17 @@
+import type {ServerContext} from './context';
+import {query} from './database';
+import {eraseDeleted} from './sync/erasure';
+
+const EXPIRING_TABLES = ['sign_in_codes', 'access_tokens', 'sign_ins'];
+
+/** Clears out what has expired. Any number of processes may sweep at once. */
+export async function sweep(context: ServerContext): Promise<void> {
+  const {pool, now} = context;
+  for (const table of EXPIRING_TABLES) {
+    await query(pool, `DELETE FROM ${table} WHERE expires_at <= $1`, [
+      new Date(now()),
+    ]);
+  }
+  await query(pool, 'DELETE FROM rate_counters WHERE expire <= $1', [now()]);
+  await eraseDeleted(context);
+}

@@ -1,0 +1,87 @@
+import {DELETED_AT, isDeleted} from '../../models/sync/fields';
+import {stampEdit, stampOf} from '../../models/sync/merge';
+import type {SyncRecord} from '../../models/sync/protocol';
+import {lockAccount} from '../accounts/accounts';
+import type {ServerContext} from '../context';
+import {query, transaction} from '../database';
+import {logFailure} from '../logging';
+import {erasePhotos} from '../photos/photo-store';
+import {encodeRecord} from './push-plan';
+import {writeRecords} from './record-table';
+
+interface DueRecord {
+  record: SyncRecord;
+  /** The record whose deletion has come of age: this one, or its parent. */
+  cause: SyncRecord;
+}
+
+/**
+ * Keeps the deletion alone. The other fields become absent rather than null,
+ * so a device that still holds them can revive the record whole.
+ */
+function tombstoneOf({record, cause}: DueRecord): SyncRecord {
+  const {type, id, data, at} = isDeleted(record)
+    ? record
+    : stampEdit(
+        record,
+        {[DELETED_AT]: cause.data[DELETED_AT] ?? null},
+        stampOf(cause.at, DELETED_AT),
+      );
+  return {
+    type,
+    id,
+    data: {[DELETED_AT]: data[DELETED_AT] ?? null},
+    at: {'*': at['*'], [DELETED_AT]: stampOf(at, DELETED_AT)},
+  };
+}
+
+/** Erases up to a page of due records, children before parents. Returns how many. */
+function erasePage(
+  {pool, photoDirectory, limits, now}: ServerContext,
+  accountId: string,
+  deletedBy: Date,
+): Promise<number> {
+  return transaction(pool, async db => {
+    const account = await lockAccount(db, accountId);
+    const due = await query<DueRecord>(
+      db,
+      `SELECT own.body AS record, coalesce(parent.body, own.body) AS cause
+       FROM records own LEFT JOIN records parent
+         ON parent.account_id = $1 AND parent.id = own.parent_id
+       WHERE own.account_id = $1 AND NOT own.erased
+         AND (own.deleted_since <= $2 OR parent.deleted_since <= $2)
+       LIMIT $3`,
+      [accountId, deletedBy, limits.pageRecords],
+    );
+    const records = due.map(tombstoneOf).map(encodeRecord);
+    await writeRecords(db, account, {records, erased: true, now: now()});
+    await erasePhotos(
+      db,
+      photoDirectory,
+      accountId,
+      due.map(({record}) => record.id),
+    );
+    return due.length;
+  });
+}
+
+/** Erases the content and files of what was deleted long enough ago. */
+export async function eraseDeleted(context: ServerContext): Promise<void> {
+  const {pool, limits, now, logger} = context;
+  const deletedBy = new Date(now() - limits.eraseAfterMs);
+  const accounts = await query<{id: string}>(
+    pool,
+    `SELECT DISTINCT account_id AS id FROM records
+     WHERE deleted_since <= $1 AND NOT erased`,
+    [deletedBy],
+  );
+  for (const {id} of accounts) {
+    try {
+      while (
+        (await erasePage(context, id, deletedBy)) === limits.pageRecords
+      ) {}
+    } catch (error) {
+      logFailure(logger, 'erasure failed', error);
+    }
+  }
+}
