@@ -14,6 +14,9 @@ module.exports = {
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/test/native/'],
       transform: {'\\.[jt]s$': ['babel-jest', forNode]},
+      moduleNameMapper: {
+        '^node-pg-migrate$': '<rootDir>/test/support/node-pg-migrate.js',
+      },
       setupFiles: ['<rootDir>/test/support/seed-properties.ts'],
     },
     {
