@@ -1,0 +1,40 @@
+import type {Advice} from '../advice';
+import type {Certification} from '../cards/certification';
+import type {Insurance} from '../cards/insurance';
+import type {Totals} from '../dives/totals';
+import type {GearStatus} from '../gear/servicing';
+import type {Profile} from '../profile';
+import {compareText} from '../text';
+import type {Trip} from './trip';
+
+export interface DiverFacts {
+  profile: Profile;
+  certifications: Certification[];
+  policies: Insurance[];
+  gear: GearStatus[];
+  career: Totals;
+}
+
+export type TripAdvice = Pick<
+  Advice,
+  'suggestedStep' | 'leadKg' | 'loggedLeadKg'
+>;
+
+/** Everything that a trip's readiness, packing list and paperwork come from. */
+export interface TripFacts extends DiverFacts {
+  trip: Trip;
+  /** Of the dives within the trip's dates. */
+  logged: Totals;
+  /** Null without a water temperature. */
+  advice: TripAdvice | null;
+}
+
+/** The card that a shop wants to see comes first. */
+export function highestFirst(cards: readonly Certification[]): Certification[] {
+  return [...cards].sort(
+    (a, b) =>
+      Number(b.aboveEntryLevel) - Number(a.aboveEntryLevel) ||
+      (b.depthLimitM ?? 0) - (a.depthLimitM ?? 0) ||
+      compareText(b.issuedOn ?? '', a.issuedOn ?? ''),
+  );
+}

@@ -1,0 +1,40 @@
+import {type CalendarDate, daysBetween} from '../calendar';
+import {compareText} from '../text';
+import type {TripData} from './trip';
+
+type Dates = Pick<TripData, 'startDate' | 'endDate'>;
+
+export type TripStage =
+  | {stage: 'ahead'; daysToGo: number}
+  | {stage: 'underWay'; day: number; dayCount: number}
+  | {stage: 'past'};
+
+export function stageOn(
+  {startDate, endDate}: Dates,
+  today: CalendarDate,
+): TripStage {
+  if (today < startDate) {
+    return {stage: 'ahead', daysToGo: daysBetween(today, startDate)};
+  }
+  return today > endDate
+    ? {stage: 'past'}
+    : {
+        stage: 'underWay',
+        day: daysBetween(startDate, today) + 1,
+        dayCount: daysBetween(startDate, endDate) + 1,
+      };
+}
+
+/** Each list starts with the trip nearest to today. A trip is upcoming through its last day. */
+export function splitTrips<Item extends Dates>(
+  trips: readonly Item[],
+  today: CalendarDate,
+): {upcoming: Item[]; past: Item[]} {
+  const inOrder = [...trips].sort((a, b) =>
+    compareText(a.startDate, b.startDate),
+  );
+  return {
+    upcoming: inOrder.filter(trip => trip.endDate >= today),
+    past: inOrder.filter(trip => trip.endDate < today).reverse(),
+  };
+}
