@@ -1,1 +1,5 @@
-export const trips = {} as const;
+export const trips = {
+  rentals: {
+    oneSize: 'One size',
+  },
+} as const;
