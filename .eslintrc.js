@@ -84,6 +84,7 @@ module.exports = {
         ],
         '@typescript-eslint/explicit-module-boundary-types': 'error',
         '@typescript-eslint/no-explicit-any': 'error',
+        'no-dupe-class-members': 'off', // It mistakes overloads for duplicates.
         '@typescript-eslint/no-non-null-assertion': 'error',
       },
     },

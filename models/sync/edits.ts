@@ -11,12 +11,13 @@ import {
 } from './record-types';
 
 /** Something that the diver did to one record. */
-export type Edit = {
-  [Type in RecordType]:
-    | {type: Type; id: string; create: InputOf<Type>}
-    | {type: Type; id: string; update: PatchOf<Type>}
-    | {type: Type; id: string; remove: true};
-}[RecordType];
+export type Edit =
+  | {[Type in RecordType]: Write<Type>}[RecordType]
+  | {type: RecordType; id: string; remove: true};
+
+type Write<Type extends RecordType> =
+  | {type: Type; id: string; create: InputOf<Type>}
+  | {type: Type; id: string; update: PatchOf<Type>};
 
 /**
  * What a form changed since it opened. Saving only this leaves alone whatever
