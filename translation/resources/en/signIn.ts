@@ -1,1 +1,42 @@
-export const signIn = {} as const;
+export const signIn = {
+  tagline: 'Your dives, cards and kit, ready for the next trip.',
+  title: 'Sign in',
+  intro:
+    'We email you a code. The same address brings your logbook back on any phone.',
+  expired:
+    'Your sign-in has run out. Your logbook is still on this phone: sign in again to open it.',
+  email: 'Email',
+  emailExample: 'you@example.com',
+  invalidEmail: 'Enter an address like you@example.com.',
+  sendCode: 'Send code',
+  codeTitle: 'Check your email',
+  codeIntro: 'We sent an 8-digit code to {{email}}. It works for 10 minutes.',
+  code: 'Code',
+  shortCode: 'Enter all 8 digits.',
+  submit: 'Sign in',
+  resend: 'Send a new code',
+  resent: 'A new code is on its way.',
+  changeEmail: 'Change email',
+  problems: {
+    unreachable: 'Signing in needs a connection. Check yours and try again.',
+    wrong_code: 'That code isn’t right. Check the newest email.',
+    expired_code: 'That code no longer works. Send a new one.',
+    rate_limited: 'Too many tries. Wait a while, then try again.',
+    mail_failed: 'The email couldn’t be sent. Check the address and try again.',
+    other: 'That didn’t work. Try again in a moment.',
+  },
+  download: {
+    title: 'Fetching your logbook',
+    body: 'Once it is on this phone, it works without a connection.',
+    failed: 'The download stopped. Check your connection.',
+    skip: 'Finish in the background',
+  },
+  changed: {
+    title: 'This phone holds an earlier logbook',
+    body: 'The account that it belonged to was deleted or lost. You can add it to your new account, or erase it.',
+    upload: 'Keep and upload it',
+    erase: 'Erase it',
+    eraseTitle: 'Erase the earlier logbook?',
+    eraseBody: 'This phone may hold its only copy. This can’t be undone.',
+  },
+} as const;

@@ -1,0 +1,46 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {type Tone, TONES} from '../../stylesheets/themes';
+import {radius, space} from '../../stylesheets/tokens';
+import {useTheme} from '../../stylesheets/use-theme';
+import {type Glyph, Icon} from './Icon';
+import {Row} from './Layout';
+import {Text} from './Text';
+import {TONE_ICONS} from './tone-icons';
+import {Touchable} from './Touchable';
+
+interface Props {
+  message: string;
+  tone: Tone;
+  icon?: Glyph;
+  onPress?: () => void;
+}
+
+export function Banner({
+  message,
+  tone,
+  icon = TONE_ICONS[tone],
+  onPress,
+}: Props): ReactElement {
+  const theme = useTheme();
+  const {ink, ground} = TONES[tone];
+  const banner = (
+    <Row
+      gap="md"
+      role={tone === 'red' ? 'alert' : undefined}
+      style={[styles.banner, {backgroundColor: theme[ground]}]}>
+      <Icon glyph={icon} color={ink} />
+      <Text variant="label" color={ink} style={styles.message}>
+        {message}
+      </Text>
+      {onPress && <Icon glyph={ChevronRight} color={ink} />}
+    </Row>
+  );
+  return onPress ? <Touchable onPress={onPress}>{banner}</Touchable> : banner;
+}
+
+const styles = StyleSheet.create({
+  banner: {borderRadius: radius.control, padding: space.md},
+  message: {flex: 1},
+});

@@ -1,0 +1,44 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {space} from '../../stylesheets/tokens';
+import {Text} from './Text';
+
+export interface Fact {
+  label: string;
+  /** A fact that is not recorded is left out. */
+  value: string | null;
+}
+
+interface Props {
+  facts: readonly Fact[];
+  columns?: number;
+}
+
+/** Blue labels over dark values. */
+export function Facts({facts, columns = 2}: Props): ReactElement | null {
+  const recorded = facts.filter(fact => fact.value);
+  if (recorded.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.grid}>
+      {recorded.map(({label, value}) => (
+        <View
+          key={label}
+          style={[styles.cell, {width: `${Math.floor(100 / columns)}%`}]}>
+          <Text variant="label" color="action">
+            {label}
+          </Text>
+          <Text variant="heading" selectable>
+            {value}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md},
+  cell: {paddingRight: space.sm},
+});

@@ -1,0 +1,71 @@
+import {type ReactElement, useEffect, useRef, useState} from 'react';
+import {
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  View,
+} from 'react-native';
+import {SwiperFlatList} from 'react-native-swiper-flatlist';
+import {Column} from './Layout';
+
+interface Props {
+  keys: readonly string[];
+  index: number;
+  onIndexChange: (index: number) => void;
+  renderPage: (key: string) => ReactElement;
+}
+
+/** Pages that fill the free space, turned by a swipe or by changing `index`. */
+export function Pager({
+  keys,
+  index,
+  onIndexChange,
+  renderPage,
+}: Props): ReactElement {
+  const [size, setSize] = useState<{width: number; height: number}>();
+  const swiper = useRef<SwiperFlatList>(null);
+  const swipedIndex = useRef(index);
+
+  useEffect(() => {
+    if (index !== swipedIndex.current) {
+      swiper.current?.scrollToIndex({index, animated: false});
+    }
+  }, [index]);
+
+  // The swiper's own `onChangeIndex` comes 200 ms late, and never in a browser.
+  function followSwipe({
+    nativeEvent,
+  }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    swipedIndex.current = Math.max(
+      0,
+      Math.round(
+        nativeEvent.contentOffset.x / nativeEvent.layoutMeasurement.width,
+      ) || 0,
+    );
+    onIndexChange(swipedIndex.current);
+  }
+
+  return (
+    <Column
+      fill
+      onLayout={({nativeEvent: {layout}}) =>
+        setSize({width: layout.width, height: layout.height})
+      }>
+      {size && (
+        <SwiperFlatList
+          ref={swiper}
+          index={index}
+          data={[...keys]}
+          windowSize={3}
+          keyExtractor={key => key}
+          getItemLayout={(_, page) => ({
+            index: page,
+            length: size.width,
+            offset: size.width * page,
+          })}
+          onScroll={followSwipe}
+          renderItem={({item}) => <View style={size}>{renderPage(item)}</View>}
+        />
+      )}
+    </Column>
+  );
+}

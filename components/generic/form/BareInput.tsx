@@ -1,0 +1,38 @@
+import type {ReactElement, Ref} from 'react';
+import {TextInput, type TextInputProps} from 'react-native';
+import {fonts, space, TOUCH_SIZE, typeScale} from '../../../stylesheets/tokens';
+import {themedStyles, useTheme} from '../../../stylesheets/use-theme';
+
+export interface BareInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+/** Typing in the app's font and colours, filling a box that its parent draws. */
+export function BareInput({style, ...rest}: BareInputProps): ReactElement {
+  const styles = useStyles();
+  const theme = useTheme();
+  return (
+    <TextInput
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={theme.quiet}
+      cursorColor={theme.action}
+      style={[styles.input, style]}
+      {...rest}
+    />
+  );
+}
+
+const useStyles = themedStyles(theme => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: 0,
+    paddingVertical: space.md,
+    fontFamily: fonts.regular,
+    fontSize: typeScale.body.fontSize,
+    color: theme.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

@@ -1,0 +1,59 @@
+import {type FieldPath, type FieldValues, useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import type {FieldProblem} from '../../../models/fields';
+import type {BareInputProps} from './BareInput';
+import type {Labelling} from './FieldFrame';
+import type {Form} from './use-schema-form';
+
+export interface FieldProps<Values extends FieldValues> {
+  form: Form<Values>;
+  name: FieldPath<Values>;
+  label: string;
+  hint?: string;
+  /** The field that the keyboard's Next key moves to. */
+  next?: FieldPath<Values>;
+}
+
+interface Field<Value> {
+  value: Value | null;
+  onChange: (value: Value | null) => void;
+  labelling: Labelling;
+  /** For fields that are typed into. */
+  input: BareInputProps;
+}
+
+/** Ties a control to its form. `allowed` is the message for a value that the schema refuses. */
+export function useField<Value, Values extends FieldValues>(
+  {form, name, label, hint, next}: FieldProps<Values>,
+  allowed?: string,
+): Field<Value> {
+  const {t} = useTranslation();
+  const {field, fieldState} = useController({control: form.control, name});
+  const value: Value | null = field.value ?? null;
+
+  function describeError(): string | undefined {
+    if (!fieldState.error) {
+      return undefined;
+    }
+    if (fieldState.error.type === 'custom') {
+      return t(`errors.${fieldState.error.message as FieldProblem}`);
+    }
+    return value === null
+      ? t('errors.required')
+      : (allowed ?? t('errors.invalid'));
+  }
+
+  return {
+    value,
+    onChange: field.onChange,
+    labelling: {label, hint, error: describeError()},
+    input: {
+      ref: field.ref,
+      enterKeyHint: next ? 'next' : 'done',
+      ...(next && {
+        submitBehavior: 'submit',
+        onSubmitEditing: () => form.setFocus(next),
+      }),
+    },
+  };
+}
