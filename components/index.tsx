@@ -1,0 +1,41 @@
+import {type ReactElement, useLayoutEffect} from 'react';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {startSession} from '../store/session-slice';
+import {i18n} from '../translation';
+import {Failure} from './generic/Failure';
+import {LiveQueries} from './generic/LiveQueries';
+import {Navigation} from './shell/Navigation';
+import {AccountChanged} from './signin/AccountChanged';
+import {FirstDownload} from './signin/FirstDownload';
+import {Launch} from './signin/Launch';
+import {SignIn} from './signin/SignIn';
+
+/** The sign-in gate: no screen with a diver's data exists until they are through it. */
+export function Gate(): ReactElement {
+  const dispatch = useAppDispatch();
+  const phase = useAppSelector(state => state.session.phase);
+  const language = useAppSelector(state => state.settings.language);
+
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(language);
+  }, [language]);
+
+  switch (phase) {
+    case 'starting':
+      return <Launch />;
+    case 'failed':
+      return <Failure onRetry={() => dispatch(startSession())} />;
+    case 'signedOut':
+      return <SignIn />;
+    case 'accountChanged':
+      return <AccountChanged />;
+    case 'downloading':
+      return <FirstDownload />;
+    case 'signedIn':
+      return (
+        <LiveQueries>
+          <Navigation />
+        </LiveQueries>
+      );
+  }
+}

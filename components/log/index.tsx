@@ -1,0 +1,3 @@
+import type {FeatureStack} from '../routes';
+
+export const logStack: FeatureStack = {pages: {Log: () => null}};

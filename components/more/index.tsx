@@ -1,0 +1,3 @@
+import type {FeatureStack} from '../routes';
+
+export const moreStack: FeatureStack = {pages: {More: () => null}};

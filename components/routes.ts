@@ -1,0 +1,80 @@
+import {type RouteProp, useNavigation} from '@react-navigation/native';
+import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
+import type {ComponentType} from 'react';
+import type {DiveData} from '../models/dives/dive';
+import type {LabelKind} from '../models/dives/labels';
+import type {TripData} from '../models/trips/trip';
+
+/** Pages open inside whichever tab asks for them, so Back always returns to where the diver was. */
+export type PageRoutes = {
+  Log: undefined;
+  DiveDetail: {diveId: string};
+  Browse: undefined;
+  Groups: {grouping: LabelKind | 'year'};
+  GroupDives: {grouping: LabelKind | 'year'; name: string};
+  Statistics: undefined;
+
+  Calculator: {waterTempC: number} | undefined;
+
+  Trips: undefined;
+  TripDetail: {tripId: string};
+  Packing: {tripId: string};
+
+  Gear: undefined;
+  GearDetail: {gearId: string};
+
+  Cards: undefined;
+  CertificationDetail: {certificationId: string};
+  InsuranceDetail: {insuranceId: string};
+
+  More: undefined;
+  SyncStatus: undefined;
+  About: undefined;
+
+  Signals: undefined;
+
+  Export: undefined;
+};
+
+/** Tasks cover the tabs until they are finished or closed. */
+export type TaskRoutes = {
+  DayEntry: {tripId?: string; kit?: Partial<DiveData>} | undefined;
+  DiveEdit: {diveId: string};
+
+  TripForm: {tripId?: string; plan?: Partial<TripData>} | undefined;
+
+  GearForm: {gearId: string} | undefined;
+  ServiceForm: {gearId: string; serviceId?: string};
+
+  CertificationForm: {certificationId: string} | undefined;
+  InsuranceForm: {insuranceId: string} | undefined;
+
+  /** `section` is unfolded and scrolled to. */
+  Profile: {section: 'body' | 'paperwork' | 'experience'} | undefined;
+
+  Import: undefined;
+
+  Assistant: undefined;
+};
+
+type Routes = PageRoutes & TaskRoutes;
+
+export interface RouteProps<Name extends keyof Routes> {
+  route: RouteProp<Routes, Name>;
+}
+
+type Screens<Names extends keyof Routes> = {
+  [Name in Names]?: ComponentType<RouteProps<Name>>;
+};
+
+/** What each feature's `index.tsx` adds to the app. */
+export interface FeatureStack {
+  pages?: Screens<keyof PageRoutes>;
+  tasks?: Screens<keyof TaskRoutes>;
+  /** Work that runs for as long as someone is signed in. It draws nothing. */
+  Background?: ComponentType;
+}
+
+export function useAppNavigation(): NativeStackNavigationProp<Routes> {
+  return useNavigation<NativeStackNavigationProp<Routes>>();
+}

@@ -1,0 +1,24 @@
+import Backpack from 'lucide-react-native/icons/backpack';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import IdCard from 'lucide-react-native/icons/id-card';
+import Plane from 'lucide-react-native/icons/plane';
+import type {ComponentType} from 'react';
+import type {Glyph} from '../generic/Icon';
+import type {PageRoutes} from '../routes';
+
+interface Tab {
+  name: 'log' | 'trips' | 'gear' | 'cards' | 'more';
+  home: keyof PageRoutes;
+  icon: Glyph;
+  /** Drawn over the icon's corner. */
+  Badge?: ComponentType;
+}
+
+export const TABS: readonly Tab[] = [
+  {name: 'log', home: 'Log', icon: BookOpen},
+  {name: 'trips', home: 'Trips', icon: Plane},
+  {name: 'gear', home: 'Gear', icon: Backpack},
+  {name: 'cards', home: 'Cards', icon: IdCard},
+  {name: 'more', home: 'More', icon: Ellipsis},
+];
