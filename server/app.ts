@@ -5,7 +5,7 @@ import {requireAccount} from './auth/require-account';
 import {authRoutes} from './auth/routes';
 import type {ServerContext} from './context';
 import {query} from './database';
-import {answerErrors, ApiError} from './errors';
+import {answerErrors, refuseUnknownRoute} from './errors';
 import {logRequests} from './logging';
 import {photoRoutes} from './photos/routes';
 import {syncRoutes} from './sync/routes';
@@ -28,9 +28,6 @@ export function createApp(context: ServerContext): Express {
   app.use(photoRoutes(context));
   app.use(accountRoutes(context));
 
-  app.use(() => {
-    throw new ApiError('not_found', 'There is no such route.');
-  });
-  app.use(answerErrors(context.logger));
+  app.use(refuseUnknownRoute, answerErrors(context.logger));
   return app;
 }

@@ -36,6 +36,10 @@ export function parseRequest<Schema extends z.ZodType>(
   });
 }
 
+export function refuseUnknownRoute(): never {
+  throw new ApiError('not_found', 'There is no such route.');
+}
+
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;

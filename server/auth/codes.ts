@@ -9,6 +9,10 @@ import {ApiError} from '../errors';
 import {codeMail} from '../mail/code-mail';
 import {allowanceOf} from '../rate-limiter';
 
+export function randomCode(): string {
+  return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+}
+
 function codeDigest(secret: string, email: string, code: string): string {
   return digest(secret, 'code', `${email}:${code}`);
 }
@@ -23,7 +27,7 @@ export async function sendCode(
   const sends = allowanceOf(context, 'codesPerAddress', email);
   await sends.spend();
 
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  const code = randomCode();
   await query(
     pool,
     `INSERT INTO sign_in_codes (email, digest, expires_at) VALUES ($1, $2, $3)

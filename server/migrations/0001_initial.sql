@@ -57,8 +57,7 @@ CREATE TABLE records (
 );
 CREATE INDEX ON records (account_id, version);
 CREATE INDEX ON records (parent_id) WHERE parent_id IS NOT NULL;
-CREATE INDEX ON records (account_id, deleted_since)
-  WHERE deleted_since IS NOT NULL AND NOT erased;
+CREATE INDEX ON records (deleted_since) WHERE deleted_since IS NOT NULL;
 
 CREATE TABLE anchors (
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,

@@ -27,6 +27,9 @@ export async function cleanImage(
   source: string | Uint8Array,
   maxPixels: number,
 ): Promise<CleanImage> {
+  if (source.length === 0) {
+    throwUnsupported();
+  }
   // Cameras write files that draw well but raise warnings.
   const image = sharp(source, {
     autoOrient: true,

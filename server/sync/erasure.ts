@@ -35,7 +35,7 @@ function tombstoneOf({record, cause}: DueRecord): SyncRecord {
   };
 }
 
-/** Erases up to a page of due records, children before parents. Returns how many. */
+/** Erases up to a page of due records, and returns how many. */
 function erasePage(
   {pool, photoDirectory, limits, now}: ServerContext,
   accountId: string,
@@ -71,15 +71,19 @@ export async function eraseDeleted(context: ServerContext): Promise<void> {
   const deletedBy = new Date(now() - limits.eraseAfterMs);
   const accounts = await query<{id: string}>(
     pool,
-    `SELECT DISTINCT account_id AS id FROM records
-     WHERE deleted_since <= $1 AND NOT erased`,
+    `SELECT DISTINCT account_id AS id FROM records deleted
+     WHERE deleted_since <= $1 AND (NOT erased OR EXISTS (
+       SELECT FROM records late_child
+       WHERE parent_id = deleted.id AND account_id = deleted.account_id
+     ))`,
     [deletedBy],
   );
   for (const {id} of accounts) {
     try {
-      while (
-        (await erasePage(context, id, deletedBy)) === limits.pageRecords
-      ) {}
+      let erased: number;
+      do {
+        erased = await erasePage(context, id, deletedBy);
+      } while (erased === limits.pageRecords);
     } catch (error) {
       logFailure(logger, 'erasure failed', error);
     }
