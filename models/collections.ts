@@ -37,3 +37,10 @@ export function isPresent<Value>(
 ): value is Value {
   return value !== null && value !== undefined;
 }
+
+export function median(values: readonly number[]): number | null {
+  const sorted = [...values].sort((a, b) => a - b);
+  const lower = sorted[Math.floor((sorted.length - 1) / 2)];
+  const upper = sorted[Math.floor(sorted.length / 2)];
+  return isPresent(lower) && isPresent(upper) ? (lower + upper) / 2 : null;
+}

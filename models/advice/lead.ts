@@ -1,4 +1,4 @@
-import {isPresent} from '../collections';
+import {isPresent, median} from '../collections';
 import type {LeadFeel} from '../dives/dive';
 import {roundTo} from '../units';
 import type {LoggedDive, Question, WaterAndTank} from './question';
@@ -70,13 +70,6 @@ function sumOf(terms: LeadTerm[]): number {
 
 function toHalfKg(kg: number): number {
   return Math.max(0, roundTo(kg * 2, 0) / 2);
-}
-
-function median(values: number[]): number | null {
-  const sorted = [...values].sort((a, b) => a - b);
-  const lower = sorted[Math.floor((sorted.length - 1) / 2)];
-  const upper = sorted[Math.floor(sorted.length / 2)];
-  return isPresent(lower) && isPresent(upper) ? (lower + upper) / 2 : null;
 }
 
 function weightedDives(dives: readonly LoggedDive[]): WeightedDive[] {
