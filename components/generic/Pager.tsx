@@ -7,20 +7,20 @@ import {
 import {SwiperFlatList} from 'react-native-swiper-flatlist';
 import {Column} from './Layout';
 
-interface Props {
-  keys: readonly string[];
+interface Props<Key> {
+  keys: readonly Key[];
   index: number;
   onIndexChange: (index: number) => void;
-  renderPage: (key: string) => ReactElement;
+  renderPage: (key: Key) => ReactElement;
 }
 
 /** Pages that fill the free space, turned by a swipe or by changing `index`. */
-export function Pager({
+export function Pager<Key extends string>({
   keys,
   index,
   onIndexChange,
   renderPage,
-}: Props): ReactElement {
+}: Props<Key>): ReactElement {
   const [size, setSize] = useState<{width: number; height: number}>();
   const swiper = useRef<SwiperFlatList>(null);
   const swipedIndex = useRef(index);
@@ -63,7 +63,11 @@ export function Pager({
             offset: size.width * page,
           })}
           onScroll={followSwipe}
-          renderItem={({item}) => <View style={size}>{renderPage(item)}</View>}
+          renderItem={({item}) => (
+            <View aria-hidden={item !== keys[index]} style={size}>
+              {renderPage(item)}
+            </View>
+          )}
         />
       )}
     </Column>
