@@ -3,6 +3,7 @@ import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
 import type {DiveData} from '../models/dives/dive';
 import type {LabelKind} from '../models/dives/labels';
+import type {Signal} from '../models/signals';
 import type {TripData} from '../models/trips/trip';
 
 /** Pages open inside whichever tab asks for them, so Back always returns to where the diver was. */
@@ -32,6 +33,7 @@ export type PageRoutes = {
   About: undefined;
 
   Signals: undefined;
+  SignalDetail: {signal: Signal};
 
   Export: undefined;
 };

@@ -20,7 +20,7 @@ export function SignalPicture({signal}: Props): ReactElement {
   return (
     <View aria-hidden style={styles.frame}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS} ${CANVAS}`}>
-        <G key={signal} strokeLinecap="round" strokeLinejoin="round">
+        <G strokeLinecap="round" strokeLinejoin="round">
           {paths}
         </G>
       </Svg>
