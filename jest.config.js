@@ -23,6 +23,8 @@ module.exports = {
       displayName: 'native',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+      // The native libraries ship modules or TypeScript, as Metro takes them.
+      transformIgnorePatterns: ['node_modules/(?!(@[^/]+/|@)?react-native)'],
     },
   ],
 };
