@@ -2,13 +2,13 @@ import SQLite, {
   type ResultSet,
   type SQLiteDatabase,
 } from 'react-native-sqlite-storage';
+import {createQueue} from '../models/queue';
 import type {
   DatabaseFiles,
   SqlDriver,
   SqlValue,
   Statement,
 } from '../services/ports';
-import {oneAtATime} from './one-at-a-time';
 
 type OnFailure = (failure?: string | {message: string}) => void;
 
@@ -91,7 +91,7 @@ async function connect(name: string): Promise<Connection> {
 
 export function createDatabases(): DatabaseFiles {
   const connections = new Map<string, Connection>();
-  const inTurn = oneAtATime();
+  const inTurn = createQueue();
 
   async function connectionTo(name: string): Promise<Connection> {
     const connection = connections.get(name) ?? (await connect(name));

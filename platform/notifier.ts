@@ -4,13 +4,13 @@ import notifee, {
   TriggerType,
 } from '@notifee/react-native';
 import {Platform} from 'react-native';
+import {createQueue} from '../models/queue';
 import type {
   NotificationPermission,
   Notifier,
   Reminder,
 } from '../services/ports';
 import {installMarker} from './folders';
-import {oneAtATime} from './one-at-a-time';
 
 const CHANNEL_ID = 'reminders';
 /** iOS holds no more for one app. */
@@ -68,7 +68,7 @@ function escapeHtml(text: string): string {
 }
 
 export function createNotifier(): Notifier {
-  const inTurn = oneAtATime();
+  const inTurn = createQueue();
   // Notifee expects a handler, though a press needs nothing but the app to open.
   notifee.onBackgroundEvent(async () => {});
 

@@ -6,9 +6,9 @@ import {
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
+import {createQueue, type Queue} from '../models/queue';
 import type {SecretStore} from '../services/ports';
 import {installMarker} from './folders';
-import {oneAtATime, type Queue} from './one-at-a-time';
 
 const keychainIsOurs = installMarker('keychain-claimed');
 
@@ -24,7 +24,7 @@ async function forgetEarlierInstall(): Promise<void> {
 
 export function createSecrets(): SecretStore {
   // On Android a removal could otherwise overtake the write before it.
-  const inTurn = oneAtATime();
+  const inTurn = createQueue();
   const withKeychain: Queue = job =>
     inTurn(() => forgetEarlierInstall().then(job));
 

@@ -9,7 +9,8 @@ export type Statement = readonly [sql: string, params?: readonly SqlValue[]];
 /**
  * SQL must run on SQLite 3.28 without JSON functions, with at most 999
  * parameters. On Android a query binds every parameter as text, and null as
- * `''`: compare parameters with typed columns, or CAST them.
+ * `''`: compare parameters with typed columns, or CAST them. It also reads no
+ * row over 2 MB.
  */
 export interface SqlDriver {
   query<Row>(sql: string, params?: readonly SqlValue[]): Promise<Row[]>;
@@ -120,6 +121,7 @@ export interface SharedFile {
 }
 
 export interface ShareSheet {
+  /** Android may say `cancelled` although an app took the files. */
   share(files: readonly SharedFile[]): Promise<'shared' | 'cancelled'>;
 }
 

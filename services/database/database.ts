@@ -1,6 +1,6 @@
+import {createQueue} from '../../models/queue';
 import type {RecordType} from '../../models/sync/record-types';
 import type {SqlDriver, Statement, Unsubscribe} from '../ports';
-import {createQueue} from '../tasks';
 import {migrate} from './migrations';
 import type {Reader} from './sql';
 

@@ -1,4 +1,4 @@
-import {createQueue} from '../tasks';
+import {createQueue} from '../../models/queue';
 import {pathOf, type PhotoFiles, writePhotoRow} from './photo-files';
 
 const PARALLEL_DOWNLOADS = 3;

@@ -1,12 +1,12 @@
 import {z} from 'zod';
 import {emailSchema, type Grant} from '../../models/api';
 import type {Language} from '../../models/language';
+import {createQueue} from '../../models/queue';
 import {type Account, openAccount} from '../account';
 import {ApiError} from '../backend/api-error';
 import {redeemCode, revokeGrant, sendCode} from '../backend/auth-api';
 import {forgetSignIn, readSignIn, saveSignIn} from '../backend/saved-sign-in';
 import type {Adapters} from '../ports';
-import {createQueue} from '../tasks';
 import {claimDatabase, eraseStorage, handOverDatabase} from './account-storage';
 
 export type Session =
