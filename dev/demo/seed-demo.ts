@@ -1,0 +1,25 @@
+import sharp from 'sharp';
+import {localDateAt} from '../../models/calendar';
+import type {DevApi} from '../server';
+import {demoAccount} from './account';
+import type {Drawing} from './records';
+
+export function toJpeg({width, height, shapes}: Drawing): Promise<Buffer> {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${shapes}</svg>`;
+  return sharp(Buffer.from(svg)).jpeg({quality: 90}).toBuffer();
+}
+
+/** Fills an empty account with the demo data, and leaves any other as it is. */
+export async function seedDemo(api: DevApi, email: string): Promise<void> {
+  if (await api.hasRecords(email)) {
+    return;
+  }
+  const edits = demoAccount(localDateAt(Date.now()));
+  await api.seed(email, edits);
+  await Promise.all(
+    edits.map(
+      async ({id, drawing}) =>
+        drawing && api.storePhoto(email, id, await toJpeg(drawing)),
+    ),
+  );
+}
