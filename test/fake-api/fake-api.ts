@@ -1,9 +1,10 @@
 import express, {json} from 'express';
 import {pino} from 'pino';
 import {createInbox} from '../../dev/inbox';
+import {listenOnLoopback} from '../../dev/loopback';
 import {answerErrors, refuseUnknownRoute} from '../../server/errors';
 import {MIB} from '../../server/limits';
-import {createApiClient, listenOnLoopback} from '../support/api-client';
+import {createApiClient} from '../support/api-client';
 import {fakeAuthRoutes} from './auth-routes';
 import {fakePhotoRoutes} from './photo-routes';
 import type {FakeState} from './state';

@@ -1,7 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {once} from 'node:events';
-import {createServer, type RequestListener} from 'node:http';
-import type {AddressInfo} from 'node:net';
 import type {Inbox} from '../../dev/inbox';
 import {type Grant, PHOTO_FORM} from '../../models/api';
 import {PROTOCOL_VERSION, type SyncRecord} from '../../models/sync/protocol';
@@ -111,20 +108,4 @@ export function createApiClient(url: string, inbox: Inbox) {
   }
 
   return {url, inbox, request, post, codeFor, signIn, caller};
-}
-
-export async function listenOnLoopback(app: RequestListener) {
-  // Without a timeout, no idle connection closes just as a slow test reuses it.
-  const server = createServer({keepAliveTimeout: 0}, app).listen(
-    0,
-    '127.0.0.1',
-  );
-  await once(server, 'listening');
-  return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    async close() {
-      server.close().closeAllConnections();
-      await once(server, 'close');
-    },
-  };
 }

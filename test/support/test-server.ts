@@ -3,6 +3,7 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {pino} from 'pino';
 import {createInbox} from '../../dev/inbox';
+import {listenOnLoopback} from '../../dev/loopback';
 import {createThrowawayDatabase} from '../../dev/postgres';
 import {DEV_LIMITS} from '../../dev/server';
 import {createApp} from '../../server/app';
@@ -11,7 +12,7 @@ import {createPool} from '../../server/database';
 import type {Limits} from '../../server/limits';
 import {migrate} from '../../server/migrate';
 import {sweep} from '../../server/sweep';
-import {createApiClient, listenOnLoopback} from './api-client';
+import {createApiClient} from './api-client';
 import {type Dump, dumpDatabase, restoreDatabase} from './database-dump';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

@@ -1,0 +1,6 @@
+import {useSyncExternalStore} from 'react';
+import {device, type DeviceState} from '../device';
+
+export function useDevice(): DeviceState {
+  return useSyncExternalStore(device.subscribe, device.read);
+}
