@@ -69,8 +69,11 @@ export async function openAccount({
     api,
     now,
     async syncPhotos() {
-      await downloads.catchUp();
-      return uploadDuePhotos(photoFiles);
+      const [round] = await Promise.all([
+        uploadDuePhotos(photoFiles),
+        downloads.catchUp(),
+      ]);
+      return round;
     },
   });
   // A clean-up that fails costs only space, and the next start tries again.

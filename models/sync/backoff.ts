@@ -1,4 +1,6 @@
-export const RETRY_DELAY_MS = {first: 5_000, longest: 15 * 60_000};
+import {MINUTE_MS, SECOND_MS} from '../calendar';
+
+export const RETRY_DELAY_MS = {first: 5 * SECOND_MS, longest: 15 * MINUTE_MS};
 
 /** How long to wait after this many failures in a row. */
 export function backoffMs(failures: number): number {

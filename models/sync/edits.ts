@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import {pick} from '../collections';
-import {DELETED_AT, fromFields, toFields} from './fields';
+import {DELETED_AT, fromFields, isDeleted, toFields} from './fields';
 import {stampEdit} from './merge';
 import type {Fields, SyncRecord} from './protocol';
 import {
@@ -60,7 +60,8 @@ export function applyEdit(
   }
   const values = 'create' in edit ? edit.create : edit.update;
   if (!current) {
-    return newRecord(edit, values, now);
+    const record = newRecord(edit, values, now);
+    return Object.keys(record.data).length > 0 ? record : null;
   }
   const patch = toFields(edit.type, values);
   const valid = validFields(
@@ -73,7 +74,8 @@ export function applyEdit(
   )) {
     changes[field] = valid[field] ?? null;
   }
-  return Object.keys(changes).length > 0
+  const revives = 'create' in edit && isDeleted(current);
+  return revives || Object.keys(changes).length > 0
     ? stampEdit(current, {...changes, [DELETED_AT]: null}, now)
     : null;
 }

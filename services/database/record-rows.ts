@@ -34,6 +34,19 @@ export async function loadRecords(
   return new Map(rows.map(row => [row.id, parseRecordRow(row)]));
 }
 
+/** Children appear and vanish with their parent, so their screens read again too. */
+async function childTypesOf(
+  db: Reader,
+  parents: readonly SyncRecord[],
+): Promise<RecordType[]> {
+  const rows = await queryWhereIn<{type: RecordType}>(
+    db,
+    'SELECT DISTINCT type FROM records INDEXED BY records_by_parent WHERE parent_id IS NOT NULL AND parent_id',
+    parents.map(record => record.id),
+  );
+  return rows.map(row => row.type);
+}
+
 /** The one way a record reaches the database, edited or pulled. Call it inside `Database.write`. */
 export async function prepareRecords(
   db: Reader,
@@ -51,7 +64,7 @@ export async function prepareRecords(
         JSON.stringify(record.at),
       ]),
     ),
-    topics: [],
+    topics: await childTypesOf(db, records),
   };
   for (const [type, ofType] of groupBy(records, record => record.type)) {
     if (isRecordType(type)) {

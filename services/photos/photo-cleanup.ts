@@ -1,8 +1,9 @@
+import {DAY_MS} from '../../models/calendar';
 import {whereIn} from '../database/sql';
 import {pathOf, type PhotoFiles} from './photo-files';
 
 /** As long as the server keeps a deleted photo, which a later edit can bring back. */
-const KEEP_DELETED_MS = 30 * 24 * 60 * 60_000;
+const KEEP_DELETED_MS = 30 * DAY_MS;
 
 const IS_SHOWN =
   'EXISTS (SELECT 1 FROM live_records WHERE id = photo_files.id)';

@@ -1,7 +1,12 @@
 import {backoffMs, RETRY_DELAY_MS} from '../../models/sync/backoff';
 import {isApiError} from '../backend/api-error';
 import {queryRow, type Reader} from '../database/sql';
-import {pathOf, type PhotoFiles, writePhotoRow} from './photo-files';
+import {
+  pathOf,
+  type PhotoFiles,
+  type UploadState,
+  writePhotoRow,
+} from './photo-files';
 
 export const REQUEUE_PHOTOS =
   "UPDATE photo_files SET upload_state = 'pending', attempts = 0, retry_at = 0";
@@ -16,6 +21,12 @@ const READY = `${UNSENT} AND NOT EXISTS (
 
 /** Refusals of one photo, which say nothing about the next. */
 const OWN_FAULTS = ['not_found', 'too_large', 'unsupported_photo'] as const;
+
+export interface UploadRound {
+  uploadedAny: boolean;
+  /** How soon to come back for the photos that are left, if any. */
+  retryInMs: number | null;
+}
 
 interface Upload {
   id: string;
@@ -39,11 +50,10 @@ function readDue({db, now}: PhotoFiles): Promise<Upload[]> {
   );
 }
 
-/** Tells whether the next photo is worth trying. */
 async function upload(
   photos: PhotoFiles,
   {id, attempts}: Upload,
-): Promise<boolean> {
+): Promise<'uploaded' | 'refused' | 'blocked'> {
   const attempt = attempts + 1;
   // Requeueing clears this count, so an upload that a server reset overtook settles nothing.
   await photos.db.write(() => ({
@@ -52,10 +62,7 @@ async function upload(
     ],
     topics: [],
   }));
-  const settle = (
-    state: 'uploaded' | 'failed',
-    retryAt: number,
-  ): Promise<void> =>
+  const settle = (state: UploadState, retryAt: number): Promise<void> =>
     writePhotoRow(
       photos,
       'UPDATE photo_files SET upload_state = ?, retry_at = ? WHERE id = ? AND attempts = ?',
@@ -66,26 +73,34 @@ async function upload(
     await photos.remote.upload(id, pathOf(photos, id));
   } catch (error) {
     await settle('failed', photos.now() + backoffMs(attempt));
-    return OWN_FAULTS.some(code => isApiError(error, code));
+    return OWN_FAULTS.some(code => isApiError(error, code))
+      ? 'refused'
+      : 'blocked';
   }
   await settle('uploaded', 0);
-  return true;
+  return 'uploaded';
 }
 
-/** Uploads what is due, and tells how soon to come back for the rest, if any. */
 export async function uploadDuePhotos(
   photos: PhotoFiles,
-): Promise<number | null> {
+): Promise<UploadRound> {
+  let uploadedAny = false;
   for (const due of await readDue(photos)) {
-    if (!(await upload(photos, due))) {
+    const outcome = await upload(photos, due);
+    if (outcome === 'blocked') {
       break;
     }
+    uploadedAny ||= outcome === 'uploaded';
   }
   const {retryAt} = await queryRow<{retryAt: number | null}>(
     photos.db,
     `SELECT MIN(retry_at) AS retryAt FROM ${READY}`,
   );
-  return retryAt === null
-    ? null
-    : Math.max(retryAt - photos.now(), RETRY_DELAY_MS.first);
+  return {
+    uploadedAny,
+    retryInMs:
+      retryAt === null
+        ? null
+        : Math.max(retryAt - photos.now(), RETRY_DELAY_MS.first),
+  };
 }

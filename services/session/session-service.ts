@@ -71,8 +71,9 @@ export function createSessionService({
   }
 
   async function expire(email: string, signal: AbortSignal): Promise<void> {
-    if (!signal.aborted) {
-      close();
+    if (opened && !signal.aborted) {
+      // The database stays writable, so that a form on its way out can keep its draft.
+      opened = null;
       // If this is not saved, the next start meets the same refusal.
       await saveSignIn(secrets, {email, grant: null}).catch(() => {});
       await onChange({phase: 'signedOut', email, expired: true});
@@ -127,6 +128,17 @@ export function createSessionService({
     await forgetSignIn(secrets);
   }
 
+  async function revokeAndClear(): Promise<void> {
+    const saved = await readSignIn(secrets);
+    if (saved?.grant) {
+      // Offline, the tokens are only forgotten, and lapse on the server unused.
+      await revokeGrant(apiUrl, saved.grant).catch(() => {});
+    }
+    if (saved) {
+      await clearPhone(saved.email);
+    }
+  }
+
   function withOpened(task: (current: Opened) => Promise<void>): Promise<void> {
     return inTurn(async () => {
       if (opened) {
@@ -161,17 +173,7 @@ export function createSessionService({
           : whileClosed(() => eraseStorage(adapters, account.email)),
       ),
 
-    signOut: () =>
-      withOpened(({account}) =>
-        whileClosed(async () => {
-          const saved = await readSignIn(secrets);
-          if (saved?.grant) {
-            // Offline, the tokens are only forgotten, and lapse on the server unused.
-            await revokeGrant(apiUrl, saved.grant).catch(() => {});
-          }
-          await clearPhone(account.email);
-        }),
-      ),
+    signOut: () => inTurn(() => whileClosed(revokeAndClear)),
 
     deleteAccount: () =>
       withOpened(async ({account}) => {

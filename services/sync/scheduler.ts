@@ -1,10 +1,11 @@
+import {MINUTE_MS, SECOND_MS} from '../../models/calendar';
 import type {Database} from '../database/database';
 import type {Network, Unsubscribe} from '../ports';
 import type {SyncService} from './sync-service';
 
-const INTERVAL_MS = 5 * 60_000;
+const INTERVAL_MS = 5 * MINUTE_MS;
 /** Long enough for a burst of packing ticks to travel together. */
-const AFTER_SAVE_MS = 2_000;
+const AFTER_SAVE_MS = 2 * SECOND_MS;
 
 interface Options {
   db: Pick<Database, 'subscribe'>;
