@@ -50,7 +50,7 @@ function toApiError(error: unknown): ApiError {
     return new ApiError('too_large', 'The request is too large.');
   }
   return status < 500
-    ? new ApiError('invalid_request', 'The path or the JSON is malformed.')
+    ? new ApiError('invalid_request', 'The request is malformed.')
     : new ApiError('internal', 'The server failed.', {cause: error});
 }
 
@@ -69,6 +69,6 @@ export function answerErrors(logger: Logger): ErrorRequestHandler {
       response.set('Retry-After', String(details.retryAfterSeconds));
     }
     const body: ErrorBody = {error: {code, message, field: details.field}};
-    response.status(ERROR_STATUS[code]).json(body);
+    response.status(ERROR_STATUS[code]).type('json').json(body);
   };
 }

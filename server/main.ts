@@ -18,9 +18,7 @@ import {sweep} from './sweep';
 const SHUTDOWN_GRACE_MS = 20 * SECOND_MS;
 const IDLE_CHECK_MS = 100;
 
-function blame(
-  setting: keyof Settings,
-): (error: NodeJS.ErrnoException) => never {
+function blame(setting: string): (error: NodeJS.ErrnoException) => never {
   return ({message, code}) => {
     throw new Error(`${setting} cannot be used: ${message || code}`);
   };
@@ -76,8 +74,8 @@ async function main(): Promise<void> {
   restrictImageLibrary();
 
   const app = createApp(context).set('trust proxy', settings.TRUST_PROXY);
-  const server = createServer(app).listen(settings.PORT);
-  await once(server, 'listening').catch(blame('PORT'));
+  const server = createServer(app).listen(settings.PORT, settings.HOST);
+  await once(server, 'listening').catch(blame('HOST or PORT'));
 
   const stopping = new AbortController();
   process.on('SIGINT', () => stopping.abort());

@@ -18,6 +18,7 @@ const settingsSchema = z.object({
       `must have ${MIN_SECRET_LENGTH} characters or more`,
     ),
   PHOTO_DIR: z.string(),
+  HOST: z.string().optional(),
   PORT: z.coerce
     .number('must be a port number')
     .int()

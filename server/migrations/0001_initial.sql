@@ -50,14 +50,15 @@ CREATE TABLE records (
   bytes integer NOT NULL,
   -- Not a foreign key, as a child can arrive before its parent.
   parent_id uuid,
-  -- When the server learnt of the deletion, since a phone's clock may be wrong.
-  deleted_since timestamptz,
+  -- Erasure counts from this, since a phone's clock may be wrong.
+  written_at timestamptz NOT NULL,
+  deleted boolean NOT NULL,
   erased boolean NOT NULL,
   PRIMARY KEY (id, account_id)
 );
 CREATE INDEX ON records (account_id, version);
 CREATE INDEX ON records (parent_id) WHERE parent_id IS NOT NULL;
-CREATE INDEX ON records (deleted_since) WHERE deleted_since IS NOT NULL;
+CREATE INDEX ON records (written_at) WHERE deleted;
 
 CREATE TABLE anchors (
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,

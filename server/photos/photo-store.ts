@@ -1,6 +1,6 @@
 import {rm} from 'node:fs/promises';
 import type {PoolClient} from 'pg';
-import {lockAccount} from '../accounts/accounts';
+import {lockAccount, saveUnderNewAnchor} from '../accounts/accounts';
 import type {ServerContext} from '../context';
 import {query, transaction} from '../database';
 import {ApiError} from '../errors';
@@ -20,7 +20,7 @@ export async function storePhoto(
 ): Promise<void> {
   const {format, content} = await cleanImage(source, limits.photoPixels);
   await transaction(pool, async db => {
-    await lockAccount(db, accountId);
+    await saveUnderNewAnchor(db, await lockAccount(db, accountId));
     const [photo] = await query<{otherBytes: number}>(
       db,
       `SELECT (
@@ -61,7 +61,7 @@ export async function findPhoto(
      JOIN records photo USING (account_id, id)
      LEFT JOIN records parent ON parent.account_id = $1 AND parent.id = photo.parent_id
      WHERE file.account_id = $1 AND file.id = $2
-       AND photo.deleted_since IS NULL AND parent.deleted_since IS NULL`,
+       AND NOT photo.deleted AND parent.deleted IS NOT TRUE`,
     [accountId, id],
   );
   if (!photo) {

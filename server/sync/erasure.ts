@@ -15,6 +15,16 @@ interface DueRecord {
   cause: SyncRecord;
 }
 
+/** Deleted records, and the children of such, that nothing has written to since $1. */
+const DUE = `
+  SELECT account_id, body AS record, body AS cause FROM records
+  WHERE deleted AND NOT erased AND written_at <= $1
+  UNION ALL
+  SELECT child.account_id, child.body, parent.body FROM records parent
+  JOIN records child ON child.account_id = parent.account_id AND child.parent_id = parent.id
+  WHERE parent.deleted AND (parent.erased OR parent.written_at <= $1)
+    AND NOT child.deleted AND child.written_at <= $1`;
+
 /**
  * Keeps the deletion alone. The other fields become absent rather than null,
  * so a device that still holds them can revive the record whole.
@@ -39,19 +49,14 @@ function tombstoneOf({record, cause}: DueRecord): SyncRecord {
 function erasePage(
   {pool, photoDirectory, limits, now}: ServerContext,
   accountId: string,
-  deletedBy: Date,
+  writtenBy: Date,
 ): Promise<number> {
   return transaction(pool, async db => {
     const account = await lockAccount(db, accountId);
     const due = await query<DueRecord>(
       db,
-      `SELECT own.body AS record, coalesce(parent.body, own.body) AS cause
-       FROM records own LEFT JOIN records parent
-         ON parent.account_id = $1 AND parent.id = own.parent_id
-       WHERE own.account_id = $1 AND NOT own.erased
-         AND (own.deleted_since <= $2 OR parent.deleted_since <= $2)
-       LIMIT $3`,
-      [accountId, deletedBy, limits.pageRecords],
+      `SELECT record, cause FROM (${DUE}) due WHERE account_id = $2 LIMIT $3`,
+      [writtenBy, accountId, limits.pageRecords],
     );
     const records = due.map(tombstoneOf).map(encodeRecord);
     await writeRecords(db, account, {records, erased: true, now: now()});
@@ -68,21 +73,17 @@ function erasePage(
 /** Erases the content and files of what was deleted long enough ago. */
 export async function eraseDeleted(context: ServerContext): Promise<void> {
   const {pool, limits, now, logger} = context;
-  const deletedBy = new Date(now() - limits.eraseAfterMs);
+  const writtenBy = new Date(now() - limits.eraseAfterMs);
   const accounts = await query<{id: string}>(
     pool,
-    `SELECT DISTINCT account_id AS id FROM records deleted
-     WHERE deleted_since <= $1 AND (NOT erased OR EXISTS (
-       SELECT FROM records late_child
-       WHERE parent_id = deleted.id AND account_id = deleted.account_id
-     ))`,
-    [deletedBy],
+    `SELECT DISTINCT account_id AS id FROM (${DUE}) due`,
+    [writtenBy],
   );
   for (const {id} of accounts) {
     try {
       let erased: number;
       do {
-        erased = await erasePage(context, id, deletedBy);
+        erased = await erasePage(context, id, writtenBy);
       } while (erased === limits.pageRecords);
     } catch (error) {
       logFailure(logger, 'erasure failed', error);

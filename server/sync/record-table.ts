@@ -1,7 +1,6 @@
-import {randomUUID} from 'node:crypto';
 import type {PoolClient} from 'pg';
 import {isDeleted, parentIdOf} from '../../models/sync/fields';
-import type {Account} from '../accounts/accounts';
+import {type Account, saveUnderNewAnchor} from '../accounts/accounts';
 import {query, type Queryable} from '../database';
 import type {Limits} from '../limits';
 import type {EncodedRecord, StoredRecord} from './push-plan';
@@ -52,36 +51,20 @@ export async function writeRecords(
   if (records.length === 0) {
     return account;
   }
-  const next: Account = {
-    ...account,
-    version: account.version + records.length,
-    anchor: randomUUID(),
-    recordCount: account.recordCount + addedCount,
-  };
   await query(
     db,
-    `WITH account AS (
-       UPDATE accounts SET version = $2, anchor = $3, record_count = $4 WHERE id = $1
-     ), anchor AS (
-       INSERT INTO anchors (account_id, anchor) VALUES ($1, $3)
-     )
-     INSERT INTO records (account_id, id, version, body, bytes, parent_id, deleted_since, erased)
-     SELECT $1, id, $5 + place, body, bytes, parent_id,
-       CASE WHEN deleted THEN $6::timestamptz END, $7
+    `INSERT INTO records
+       (account_id, version, written_at, erased, body, id, bytes, parent_id, deleted)
+     SELECT $1, $2 + place, $3, $4, body, id, bytes, parent_id, deleted
      FROM ROWS FROM (
-       json_array_elements($8), unnest($9::uuid[]), unnest($10::integer[]),
-       unnest($11::uuid[]), unnest($12::boolean[])
+       json_array_elements($5), unnest($6::uuid[]), unnest($7::integer[]),
+       unnest($8::uuid[]), unnest($9::boolean[])
      ) WITH ORDINALITY AS page (body, id, bytes, parent_id, deleted, place)
      ON CONFLICT (id, account_id) DO UPDATE SET
-       version = excluded.version, body = excluded.body, bytes = excluded.bytes,
-       parent_id = excluded.parent_id, erased = excluded.erased,
-       deleted_since = CASE WHEN excluded.deleted_since IS NOT NULL
-         THEN coalesce(records.deleted_since, excluded.deleted_since) END`,
+       version = excluded.version, written_at = $3, erased = $4, body = excluded.body,
+       bytes = excluded.bytes, parent_id = excluded.parent_id, deleted = excluded.deleted`,
     [
       account.id,
-      next.version,
-      next.anchor,
-      next.recordCount,
       account.version,
       new Date(now),
       erased,
@@ -92,7 +75,11 @@ export async function writeRecords(
       records.map(({record}) => isDeleted(record)),
     ],
   );
-  return next;
+  return saveUnderNewAnchor(db, {
+    ...account,
+    version: account.version + records.length,
+    recordCount: account.recordCount + addedCount,
+  });
 }
 
 /** The first page of `wanted`, leaving out `skipped`. */
@@ -135,17 +122,4 @@ export async function readPage(
     cursor: last?.more ? last.version : wanted.upTo,
     more: last?.more ?? false,
   };
-}
-
-export async function hasAnchor(
-  db: Queryable,
-  accountId: string,
-  anchor: string,
-): Promise<boolean> {
-  const rows = await query(
-    db,
-    'SELECT 1 FROM anchors WHERE account_id = $1 AND anchor = $2',
-    [accountId, anchor],
-  );
-  return rows.length > 0;
 }

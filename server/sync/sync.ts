@@ -1,11 +1,10 @@
 import type {Refusal, SyncPage, SyncReset} from '../../models/sync/protocol';
-import {type Account, lockAccount} from '../accounts/accounts';
+import {type Account, hasAnchor, lockAccount} from '../accounts/accounts';
 import type {ServerContext} from '../context';
 import {transaction} from '../database';
 import {planPush, readChanges} from './push-plan';
 import {
   findRecords,
-  hasAnchor,
   readPage,
   type StoredPage,
   type VersionRange,
