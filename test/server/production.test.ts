@@ -1,0 +1,109 @@
+import {once} from 'node:events';
+import {request} from 'node:http';
+import {newEmail, outcomeOf, tally} from '../support/api-client';
+import {
+  buildServer,
+  BUILT_SERVER,
+  createDeployment,
+  type Deployment,
+} from '../support/deployment';
+import {plainImage, wireDive, wirePhoto} from '../support/wire-records';
+
+let deployment: Deployment;
+
+beforeAll(buildServer, 180_000);
+beforeEach(async () => {
+  deployment = await createDeployment();
+});
+afterEach(() => deployment.close());
+
+test('the built server migrates, signs a diver in by SMTP, and keeps a dive and its photo', async () => {
+  const server = await deployment.start(BUILT_SERVER);
+  const email = newEmail();
+  await server.post('/auth/code', {email, language: 'ru'});
+  expect(server.inbox.list(email)).toMatchObject([
+    {
+      subject: expect.stringContaining('ваш код'),
+      text: expect.stringContaining('Введите'),
+    },
+  ]);
+  expect(deployment.senders).toEqual(['"Leadline" <hello@example.com>']);
+
+  const caller = await server.caller(email);
+  const dive = wireDive();
+  const photo = wirePhoto(dive);
+  await caller.sync([dive, photo]);
+  for (const [format, outcome] of [
+    ['jpeg', 200],
+    ['png', 200],
+    ['tiff', 'unsupported_photo'],
+  ] as const) {
+    const image = await plainImage().toFormat(format).toBuffer();
+    expect(await outcomeOf(caller.upload(photo.id, image))).toBe(outcome);
+  }
+  expect(await outcomeOf(server.request('GET', '/dev/inbox', caller))).toBe(
+    'not_found',
+  );
+  expect(await server.stop('SIGINT')).toMatchObject({code: 0});
+
+  const returning = await (await deployment.start(BUILT_SERVER)).caller(email);
+  expect(await returning.pullAll()).toEqual([dive, photo]);
+  expect(await outcomeOf(returning.download(photo.id))).toBe(200);
+});
+
+test('finishes a request under way before it shuts down', async () => {
+  const server = await deployment.start(BUILT_SERVER);
+  const slow = request(`${server.url}/auth/code`, {
+    method: 'POST',
+    headers: {'Content-Type': 'application/json', Expect: '100-continue'},
+  });
+  await once(slow, 'continue');
+
+  const stopped = server.stop('SIGTERM');
+  while (await server.request('GET', '/health').catch(() => null)) {}
+  const [answer] = await once(
+    slow.end(JSON.stringify({email: newEmail()})),
+    'response',
+  );
+
+  expect(answer.resume().statusCode).toBe(200);
+  expect(await stopped).toEqual({
+    code: 0,
+    output: expect.stringContaining('stopped'),
+  });
+});
+
+test.each([
+  ['', {200: 60, rate_limited: 1}],
+  ['1', {200: 61}],
+])(
+  'believes X-Forwarded-For only behind a proxy: TRUST_PROXY=%s',
+  async (TRUST_PROXY, outcomes) => {
+    const server = await deployment.start(BUILT_SERVER, {TRUST_PROXY});
+    const askForCode = index =>
+      server.request('POST', '/auth/code', {
+        body: {email: newEmail()},
+        headers: {'X-Forwarded-For': `192.0.2.${index}`},
+      });
+    expect(await tally(61, askForCode)).toEqual(outcomes);
+  },
+);
+
+test.each([
+  [
+    {TOKEN_SECRET: '', MAIL_FROM: ''},
+    'MAIL_FROM is not set.\nTOKEN_SECRET is not set.',
+  ],
+  [{TOKEN_SECRET: 'hunter2'}, 'TOKEN_SECRET must have 32 characters or more.'],
+  [{SMTP_URL: 'hunter2'}, 'SMTP_URL must be an smtp:// or smtps:// address.'],
+  [{DATABASE_URL: 'hunter2'}, 'DATABASE_URL must start with postgresql://'],
+  [{PORT: '70000'}, 'PORT must be a port number.'],
+  [{TRUST_PROXY: 'true'}, 'TRUST_PROXY must be the number of proxies'],
+  [{PHOTO_DIR: 'package.json/photos'}, 'PHOTO_DIR cannot be used'],
+])('refuses to start with %j', async (overrides, message) => {
+  const {code, output} = await deployment.launch(BUILT_SERVER, overrides)
+    .exited;
+  expect(code).toBe(1);
+  expect(output).toContain(message);
+  expect(output).not.toContain('hunter2');
+});
