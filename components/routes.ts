@@ -1,4 +1,8 @@
-import {type RouteProp, useNavigation} from '@react-navigation/native';
+import {
+  type NavigatorScreenParams,
+  type RouteProp,
+  useNavigation,
+} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
 import type {DiveData} from '../models/dives/dive';
@@ -43,7 +47,9 @@ export type TaskRoutes = {
   DayEntry: {tripId?: string; kit?: Partial<DiveData>} | undefined;
   DiveEdit: {diveId: string};
 
-  TripForm: {tripId?: string; plan?: Partial<TripData>} | undefined;
+  TripForm:
+    | {tripId?: string; plan?: Partial<TripData>; onlyRentals?: boolean}
+    | undefined;
 
   GearForm: {gearId: string} | undefined;
   ServiceForm: {gearId: string; serviceId?: string};
@@ -59,7 +65,15 @@ export type TaskRoutes = {
   Assistant: undefined;
 };
 
-type Routes = PageRoutes & TaskRoutes;
+export type TabName = 'log' | 'trips' | 'gear' | 'cards' | 'more';
+
+type Routes = PageRoutes &
+  TaskRoutes & {
+    /** For a task that ends on another page than the one it began on. */
+    Tabs: NavigatorScreenParams<
+      Record<TabName, NavigatorScreenParams<PageRoutes>>
+    >;
+  };
 
 export interface RouteProps<Name extends keyof Routes> {
   route: RouteProp<Routes, Name>;

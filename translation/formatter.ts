@@ -159,6 +159,13 @@ export class Formatter {
       : this.inUnit(Number(step), 'mm');
   }
 
+  /** Advice for a semidry also leaves room for a drysuit. */
+  suggestedSuit(step: SuitStep): string {
+    return step === 'semidry'
+      ? this.t('dive.semidryOrDrysuit')
+      : this.suitStep(step);
+  }
+
   /** "AL80 · 11.1 L", or "Steel 12 L" for a tank with no trade name. */
   tank(tank: Tank): string | null {
     const volume = this.quantity('tankVolume', tank.tankLitres);

@@ -3,21 +3,22 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import type {ThemeColor} from '../../stylesheets/themes';
 import {radius, space} from '../../stylesheets/tokens';
-import {themedStyles, useTheme} from '../../stylesheets/use-theme';
+import {useTheme} from '../../stylesheets/use-theme';
 
 interface Props {
   label: string;
   /** From 0 to 1. */
   fraction: number;
   color?: ThemeColor;
+  trackColor?: ThemeColor;
 }
 
 export function ProgressBar({
   label,
   fraction,
   color = 'action',
+  trackColor = 'hairline',
 }: Props): ReactElement {
-  const styles = useStyles();
   const theme = useTheme();
   const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
   return (
@@ -28,7 +29,7 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={styles.track}>
+      style={[styles.track, {backgroundColor: theme[trackColor]}]}>
       <View
         style={[
           styles.bar,
@@ -46,17 +47,16 @@ export function Spinner(): ReactElement {
     <ActivityIndicator
       aria-label={t('common.loading')}
       color={useTheme().action}
-      style={useStyles().spinner}
+      style={styles.spinner}
     />
   );
 }
 
-const useStyles = themedStyles(theme => ({
+const styles = StyleSheet.create({
   track: {
     alignSelf: 'stretch',
     borderRadius: radius.pill,
-    backgroundColor: theme.hairline,
   },
   bar: {height: space.sm, borderRadius: radius.pill},
   spinner: {flexGrow: 1, padding: space.lg},
-}));
+});

@@ -5,10 +5,10 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import Plane from 'lucide-react-native/icons/plane';
 import type {ComponentType} from 'react';
 import type {Glyph} from '../generic/Icon';
-import type {PageRoutes} from '../routes';
+import type {PageRoutes, TabName} from '../routes';
 
 interface Tab {
-  name: 'log' | 'trips' | 'gear' | 'cards' | 'more';
+  name: TabName;
   home: keyof PageRoutes;
   icon: Glyph;
   /** Drawn over the icon's corner. */

@@ -118,6 +118,7 @@ export const common = {
       semidry: '{{thickness}} semidry',
       drysuit: '{{thickness}} drysuit',
     },
+    semidryOrDrysuit: 'Semidry 7 mm or drysuit',
     waterTypes: {salt: 'Salt', fresh: 'Fresh'},
     waters: {salt: 'salt water', fresh: 'fresh water'},
     tankMaterials: {aluminium: 'Aluminium', steel: 'Steel'},
