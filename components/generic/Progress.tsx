@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import type {ThemeColor} from '../../stylesheets/themes';
 import {radius, space} from '../../stylesheets/tokens';
 import {useTheme} from '../../stylesheets/use-theme';
