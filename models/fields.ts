@@ -45,6 +45,11 @@ export const calendarDate = z.iso.date().regex(/^(19|2\d)/);
 export const clockTime = z.iso.time({precision: -1});
 export const instant = z.iso.datetime();
 
+/** For forms. Stored records take any date, as another phone's today may be this one's tomorrow. */
+export function dateUpTo(today: string): typeof calendarDate {
+  return calendarDate.refine(date => date <= today, problem('inFuture'));
+}
+
 /** True unless both dates are there and the end comes first. */
 export function isInOrder(start: string | null, end: string | null): boolean {
   return start === null || end === null || start <= end;

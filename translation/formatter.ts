@@ -4,6 +4,8 @@ import {type CalendarDate, localDateAt, localTimeAt} from '../models/calendar';
 import {isPresent} from '../models/collections';
 import type {Suit, Tank} from '../models/dives/dive';
 import {AIR, presetOf} from '../models/dives/tanks';
+import type {GearData} from '../models/gear/gear';
+import {gearName} from '../models/gear/inventory';
 import type {Language} from '../models/language';
 import {
   feetAndInches,
@@ -176,6 +178,11 @@ export class Formatter {
     const material =
       tank.tankMaterial && this.t(`dive.tankMaterials.${tank.tankMaterial}`);
     return [material, volume].filter(isPresent).join(' ') || null;
+  }
+
+  /** Make and model, else the category. */
+  gear(item: Pick<GearData, 'category' | 'make' | 'model'>): string {
+    return gearName(item) ?? this.t(`gear.categories.${item.category}`);
   }
 
   gas(gas: string | null): string | null {

@@ -1,1 +1,92 @@
-export const cards = {} as const;
+export const cards = {
+  add: 'Add a card',
+  emptyTitle: 'No cards yet',
+  emptyBody:
+    'Keep your certifications and insurance here, ready for any dive shop, even without a signal.',
+  certification: {
+    title: 'Certification',
+    section: 'Certifications',
+    add: 'Add a certification',
+    edit: 'Edit certification',
+    delete: 'Delete certification',
+    deleteTitle: 'Delete this certification?',
+  },
+  insurance: {
+    title: 'Dive insurance',
+    section: 'Insurance',
+    add: 'Add insurance',
+    edit: 'Edit insurance',
+    delete: 'Delete policy',
+    deleteTitle: 'Delete this policy?',
+  },
+  deleteBody: 'It will be removed with its photos from all your devices.',
+  fields: {
+    agency: 'Agency',
+    level: 'Level',
+    cardNumber: 'Card number',
+    issuedOn: 'Issued',
+    expiresOn: 'Expires',
+    aboveEntryLevel: 'Above entry level',
+    depthLimitM: 'Depth limit',
+    insurer: 'Insurer',
+    policyNumber: 'Policy number',
+    validFrom: 'Valid from',
+    validTo: 'Valid until',
+    emergencyPhone: 'Emergency phone',
+  },
+  aboveEntryHint: 'Trained to go deeper than a first open water course',
+  depthLimitHint:
+    'Trips compare their planned depth with this. Check it against your card.',
+  oneYear: 'One year, until {{date}}',
+  states: {
+    valid: 'Valid',
+    expiring: 'Expiring',
+    expired: 'Expired',
+    notStarted: 'Not started',
+  },
+  terms: {
+    valid: 'Until {{to}}',
+    expiring: 'Until {{to}}',
+    expired: 'Ended {{to}}',
+    notStarted: 'Starts {{from}}',
+  },
+  banner: {
+    endsIn_one: 'Your dive insurance ends in {{count}} day.',
+    endsIn_other: 'Your dive insurance ends in {{count}} days.',
+    endsToday: 'Your dive insurance ends today.',
+    ended: 'Your dive insurance ended on {{date}}.',
+  },
+  continued: 'Another policy takes over without a gap.',
+  renew: 'Add the next policy',
+  call: 'Call the emergency line',
+  cannotCall: 'This device can’t make calls. Dial {{number}} on a phone.',
+  photos: {
+    title: 'Card photos',
+    frontPhotoId: {
+      side: 'Front',
+      name: 'Front photo',
+      add: 'Add front photo',
+      change: 'Change front photo',
+    },
+    backPhotoId: {
+      side: 'Back',
+      name: 'Back photo',
+      add: 'Add back photo',
+      change: 'Change back photo',
+    },
+  },
+  counter: {
+    open: 'Show at the counter',
+    position: 'Card {{position}} of {{total}}',
+    lastDive: 'Last dive {{date}}',
+  },
+  reminders: {
+    channel: 'Insurance reminders',
+    title_one: 'Your dive insurance ends in {{count}} day',
+    title_other: 'Your dive insurance ends in {{count}} days',
+    body: '{{insurer}} covers you until {{date}}. Renew before your next dive.',
+    allow: 'Remind me before it ends',
+    denied:
+      'Notifications are off in this phone’s settings, so Leadline warns you only in the app.',
+  },
+} as const;
