@@ -1,0 +1,108 @@
+import {groupBy} from '../collections';
+import {fold} from '../text';
+import type {Candidate, ReadDive} from './candidate';
+import {inSlices, type Job} from './job';
+
+/** What tells one dive from another. */
+export type DiveIdentity = Pick<
+  ReadDive,
+  'date' | 'entryTime' | 'site' | 'maxDepthM' | 'bottomTimeMin'
+>;
+
+/** 0.3 m is a foot, and the rest absorbs binary fractions. */
+const DEPTH_TOLERANCE_M = 0.3 + 1e-9;
+
+function siteKey({site}: DiveIdentity): string {
+  return site ? fold(site).replace(/\s+/g, ' ') : '';
+}
+
+/** For two dives of one day whose sites do not tell them apart. */
+function isSameDive(a: DiveIdentity, b: DiveIdentity): boolean {
+  if (a.entryTime && b.entryTime) {
+    return a.entryTime === b.entryTime;
+  }
+  return (
+    a.bottomTimeMin === b.bottomTimeMin &&
+    Math.abs((a.maxDepthM ?? NaN) - (b.maxDepthM ?? NaN)) <= DEPTH_TOLERANCE_M
+  );
+}
+
+/** Dives by date and site, so that a look-up meets only a few. */
+class DiveSet {
+  private readonly days = new Map<string | null, Map<string, DiveIdentity[]>>();
+
+  add(dive: DiveIdentity): void {
+    const day = this.days.get(dive.date) ?? new Map<string, DiveIdentity[]>();
+    const site = siteKey(dive);
+    const dives = day.get(site) ?? [];
+    dives.push(dive);
+    this.days.set(dive.date, day.set(site, dives));
+  }
+
+  has(dive: DiveIdentity): boolean {
+    const day = this.days.get(dive.date);
+    if (!day) {
+      return false;
+    }
+    const lists = dive.site
+      ? [day.get(siteKey(dive)), day.get('')]
+      : [...day.values()];
+    return lists.some(list => list?.some(other => isSameDive(dive, other)));
+  }
+}
+
+/**
+ * A backup may hold two dives that look alike, so each logged dive answers for
+ * one row only. Returns the rows that found theirs, and the dives left over.
+ */
+function pairExactly(
+  candidates: readonly Candidate[],
+  logbook: readonly DiveIdentity[],
+): [Set<Candidate>, DiveIdentity[]] {
+  const keyOf = (dive: DiveIdentity): string =>
+    [
+      dive.date,
+      dive.entryTime,
+      dive.maxDepthM,
+      dive.bottomTimeMin,
+      dive.site,
+    ].join();
+  const unpaired = groupBy(logbook, keyOf);
+  const paired = candidates.filter(({dive}) =>
+    unpaired.get(keyOf(dive))?.pop(),
+  );
+  return [new Set(paired), [...unpaired.values()].flat()];
+}
+
+/** Marks the dives that the logbook or an earlier row already has. */
+export function* markDuplicates(
+  candidates: readonly Candidate[],
+  logbook: readonly DiveIdentity[],
+  isBackup: boolean,
+): Job<Candidate[]> {
+  const [paired, unpaired] = isBackup
+    ? pairExactly(candidates, logbook)
+    : [null, logbook];
+  const logged = new DiveSet();
+  yield* inSlices(unpaired, [0.8, 0.9], dive => logged.add(dive));
+
+  const earlier = new DiveSet();
+  const marked: Candidate[] = [];
+  yield* inSlices(candidates, [0.9, 1], candidate => {
+    const {dive, problems} = candidate;
+    let duplicateOf: Candidate['duplicateOf'] = null;
+    if (paired?.has(candidate) || logged.has(dive)) {
+      duplicateOf = 'logbook';
+    } else if (earlier.has(dive)) {
+      duplicateOf = 'file';
+    } else if (!isBackup && problems.length === 0) {
+      earlier.add(dive);
+    }
+    marked.push(
+      duplicateOf === candidate.duplicateOf
+        ? candidate
+        : {...candidate, duplicateOf},
+    );
+  });
+  return marked;
+}

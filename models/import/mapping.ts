@@ -1,0 +1,121 @@
+import type {UnitSystem} from '../units';
+import {
+  type ImportField,
+  isMeasured,
+  isTimeSpan,
+  JOINED_FIELDS,
+  MEASURED_FIELDS,
+} from './fields';
+import {guessDateOrder} from './guess-date-order';
+import {guessFields} from './guess-fields';
+import {type Guess, guessSystem, guessTimeUnit} from './guess-units';
+import {type Table, valuesOf} from './table';
+import type {DateOrder} from './values/dates';
+import type {TimeUnit} from './values/durations';
+import {systemOf} from './values/numbers';
+
+export interface ColumnMapping {
+  /** Null for a column that is not imported. */
+  field: ImportField | null;
+  /** For a measure without a unit in its cell. Absent where each row names its own system. */
+  system?: Guess<UnitSystem>;
+  timeUnit?: Guess<TimeUnit>;
+  /** The file writes its depths as heights: -18.5. */
+  isNegated?: boolean;
+}
+
+/** How a table is read. It starts as a guess, and the diver can change all of it. */
+export interface Mapping {
+  columns: ColumnMapping[];
+  dateOrder: Guess<DateOrder>;
+}
+
+export type Question = 'dateOrder' | `${ImportField}Unit`;
+
+export function columnOf({columns}: Mapping, field: ImportField): number {
+  return columns.findIndex(column => column.field === field);
+}
+
+function mappingFor(
+  table: Table,
+  fields: ReadonlyArray<ImportField | null>,
+  setting: UnitSystem,
+): Mapping {
+  const facts = table.headers.map((header, index) => {
+    const field = fields[index] ?? null;
+    return {field, header, values: field ? valuesOf(table, index) : []};
+  });
+  const columns = facts.map((column): ColumnMapping => {
+    const {field, header, values} = column;
+    if (isTimeSpan(field)) {
+      return {field, timeUnit: guessTimeUnit(column)};
+    }
+    const hasSystem = isMeasured(field)
+      ? !fields.includes('unitSystem') ||
+        systemOf(MEASURED_FIELDS[field], header.units)
+      : field === 'tank' && values.some(cell => /\d/.test(cell));
+    return {
+      field,
+      system: hasSystem ? guessSystem(column, facts, setting) : undefined,
+      isNegated:
+        field === 'maxDepth' &&
+        values.filter(cell => /^[-−]/.test(cell)).length * 2 >
+          Math.max(values.length, 2),
+    };
+  });
+  return {
+    columns,
+    dateOrder: guessDateOrder(table, fields.indexOf('date'), setting),
+  };
+}
+
+export function guessMapping(table: Table, setting: UnitSystem): Mapping {
+  return mappingFor(table, guessFields(table), setting);
+}
+
+/** Gives columns another field, which its former column loses. The diver's other choices stay. */
+export function withField(
+  table: Table,
+  mapping: Mapping,
+  change: {columns: readonly number[]; field: ImportField | null},
+  setting: UnitSystem,
+): Mapping {
+  const isExclusive =
+    change.field !== null && !JOINED_FIELDS.includes(change.field);
+  const fields = mapping.columns.map(({field}, index) => {
+    if (change.columns.includes(index)) {
+      return change.field;
+    }
+    return isExclusive && field === change.field ? null : field;
+  });
+  const fresh = mappingFor(table, fields, setting);
+  return {
+    columns: fresh.columns.map((column, index) => {
+      const former = mapping.columns[index];
+      return former?.field === column.field && !former.system === !column.system
+        ? former
+        : column;
+    }),
+    dateOrder:
+      columnOf(fresh, 'date') === columnOf(mapping, 'date')
+        ? mapping.dateOrder
+        : fresh.dateOrder,
+  };
+}
+
+/** What the diver must answer before the dives are read. */
+export function openQuestions({columns, dateOrder}: Mapping): Question[] {
+  const units = columns.flatMap(({field, system, timeUnit}): Question[] =>
+    field && (system ?? timeUnit)?.isSure === false ? [`${field}Unit`] : [],
+  );
+  return dateOrder.isSure ? units : ['dateOrder', ...units];
+}
+
+/** What every dive needs and no column gives. */
+export function missingFields(mapping: Mapping): ImportField[] {
+  const has = (field: ImportField): boolean => columnOf(mapping, field) >= 0;
+  const derivesDuration = has('sampleTime') || has('exitTime');
+  return (['date', 'maxDepth', 'duration'] as const).filter(
+    field => !has(field) && !(field === 'duration' && derivesDuration),
+  );
+}

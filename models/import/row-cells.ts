@@ -1,0 +1,155 @@
+import {groupBy} from '../collections';
+import {unescapeFormula} from '../export/csv';
+import {MAX_NAME_LENGTH} from '../fields';
+import {isStorable} from '../text';
+import {QUANTITIES, type Quantity, storedValue} from '../units';
+import type {Problem, ProblemKind} from './candidate';
+import {type ImportField, MEASURED_FIELDS, type MeasuredField} from './fields';
+import type {Header} from './headers';
+import type {ColumnMapping, Mapping} from './mapping';
+import type {Row} from './rows';
+import type {Table} from './table';
+import {readChoice} from './values/kit';
+import {readMeasure} from './values/numbers';
+import {unitSystemWord} from './words/value-words';
+
+export type MappedColumn = ColumnMapping & {index: number; header: Header};
+export type ColumnsByField = ReadonlyMap<ImportField | null, MappedColumn[]>;
+
+const BROKEN_LETTER = '\ufffd';
+const UNUSUAL = /[^ -~]/;
+const CONTROL_CHARACTER = /[^\t\n -~\u00a0-\uffff]/g;
+
+export function columnsByField(
+  {headers}: Table,
+  {columns}: Mapping,
+): ColumnsByField {
+  return groupBy(
+    headers.map((header, index) => ({
+      field: null,
+      ...columns[index],
+      index,
+      header,
+    })),
+    column => column.field,
+  );
+}
+
+function tidy(cell: string, keepsLines: boolean): string {
+  if (!UNUSUAL.test(cell)) {
+    return cell;
+  }
+  const text = cell
+    .normalize('NFC')
+    .replace(/\r\n?/g, '\n')
+    .replace(CONTROL_CHARACTER, '')
+    .replace(/\u00a0/g, ' ');
+  return (keepsLines ? text : text.replace(/\s+/g, ' ')).trim();
+}
+
+/** One row's cells by field. It collects the problems met while they are read. */
+export class RowCells {
+  readonly problems: Problem[];
+  readonly isLiteral: boolean;
+  private readonly cells: readonly string[];
+  private readonly columns: ColumnsByField;
+
+  constructor(row: Row, columns: ColumnsByField, isLiteral: boolean) {
+    this.problems = row.isMisshapen ? [{kind: 'misshapen'}] : [];
+    this.isLiteral = isLiteral;
+    this.cells = row.cells;
+    this.columns = columns;
+  }
+
+  column(field: ImportField): MappedColumn | undefined {
+    return this.columns.get(field)?.[0];
+  }
+
+  cell(field: ImportField): string {
+    const column = this.column(field);
+    return (column && this.cells[column.index]) ?? '';
+  }
+
+  /** Returns null, which the value then is. */
+  flag(
+    field: ImportField,
+    kind: ProblemKind,
+    cell: string = this.cell(field),
+  ): null {
+    this.problems.push({
+      field,
+      cell,
+      kind: cell.includes(BROKEN_LETTER) ? 'brokenLetters' : kind,
+    });
+    return null;
+  }
+
+  /** The field's filled cells as text, each with its column's header. */
+  texts(field: ImportField): Array<{text: string; header: Header}> {
+    const texts = [];
+    for (const {index, header} of this.columns.get(field) ?? []) {
+      const cell = unescapeFormula(this.cells[index] ?? '');
+      const text = this.isLiteral ? cell : tidy(cell, field === 'notes');
+      if (text.includes(BROKEN_LETTER) ? !this.isLiteral : !isStorable(text)) {
+        this.flag(field, 'brokenLetters', text);
+      }
+      if (text) {
+        texts.push({text, header});
+      }
+    }
+    return texts;
+  }
+
+  /** Text that is too long is flagged and kept, for the diver to shorten. */
+  limited(
+    field: ImportField,
+    text: string,
+    maxLength: number = MAX_NAME_LENGTH,
+  ): string | null {
+    if (text.length > maxLength) {
+      this.flag(field, 'tooLong', text);
+    }
+    return text || null;
+  }
+
+  inRange(
+    field: ImportField,
+    quantity: Quantity,
+    value: number,
+  ): number | null {
+    const {min, max} = QUANTITIES[quantity];
+    return value >= min && value <= max
+      ? value
+      : this.flag(field, 'outOfRange');
+  }
+
+  /** In metric units. */
+  measure(field: MeasuredField): number | null {
+    const cell = this.cell(field);
+    if (!cell) {
+      return field === 'maxDepth' ? this.flag(field, 'missing') : null;
+    }
+    const quantity = MEASURED_FIELDS[field];
+    const measure = readMeasure(cell, quantity);
+    const system =
+      measure?.system ??
+      this.column(field)?.system?.value ??
+      readChoice(this.cell('unitSystem'), unitSystemWord).value;
+    if (!measure || !system) {
+      return this.flag(field, 'unreadable');
+    }
+    // Other logs write 0 for a sensor that gave no reading.
+    if (
+      measure.value === 0 &&
+      !this.isLiteral &&
+      (quantity === 'temperature' || quantity === 'pressure')
+    ) {
+      return null;
+    }
+    const value =
+      quantity === 'depth' && this.column(field)?.isNegated
+        ? -measure.value
+        : measure.value;
+    return this.inRange(field, quantity, storedValue(quantity, value, system));
+  }
+}

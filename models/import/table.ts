@@ -1,0 +1,181 @@
+import {DIVE_COLUMNS} from '../export/dives-csv';
+import {findAnyTable, findHeader, type TableStart} from './find-header';
+import {type Header, readHeader} from './headers';
+import {inSlices, type Job} from './job';
+import {FileRefusal, MAX_FILE_BYTES, type RefusalReason} from './refusal';
+import {type Row, splitRows} from './rows';
+import {DITTO, divingWord, NOT_RECORDED} from './words/value-words';
+import {wordsOf} from './words/vocabulary';
+
+/** A file's dive table. A cell that says "not recorded" is empty. */
+export interface Table {
+  headers: Header[];
+  rows: Row[];
+  /** Leadline's own export, whose cells mean exactly what they say. */
+  isBackup: boolean;
+  /** Runs, rides and the like, which are not among the rows. */
+  otherActivities: number;
+}
+
+/** Rows whose first cells repeat a header's are that header again. */
+const COMPARED_TITLES = 3;
+
+function whyNoTable(text: string): RefusalReason {
+  const start = text.slice(0, 2000);
+  if (!/[^\s,;"]/.test(text)) {
+    return 'empty';
+  }
+  if (/^\s*(<|\{|\[\s*\{)/.test(start)) {
+    return 'notCsv';
+  }
+  if (/[\0\ufffd]|^%PDF/.test(start)) {
+    return 'notText';
+  }
+  return findAnyTable(text) ? 'noDiveTable' : 'notCsv';
+}
+
+function repeats(headers: readonly Header[]): (row: Row) => boolean {
+  const titles = headers
+    .slice(0, COMPARED_TITLES)
+    .map(({title}) => title.toLowerCase());
+  const isNamed = titles.some(Boolean);
+  return ({cells}) =>
+    isNamed &&
+    titles.every((title, index) => cells[index]?.toLowerCase() === title);
+}
+
+/** Picks the rows under the header. Samples move to columns of their own, beside their summary's. */
+function bodyPicker({
+  line,
+  headers,
+  sampleHeaders,
+}: TableStart): (row: Row) => Row | null {
+  const isHeader = repeats(headers);
+  const isSampleHeader = repeats(sampleHeaders);
+  const noSummary = headers.map(() => '');
+  let isInSamples = false;
+  return row => {
+    if (row.line <= line || isHeader(row) || isSampleHeader(row)) {
+      isInSamples = isSampleHeader(row);
+      return null;
+    }
+    return isInSamples ? {...row, cells: [...noSummary, ...row.cells]} : row;
+  };
+}
+
+function plainCell(cell: string, above = ''): string {
+  if (DITTO.test(cell)) {
+    return above;
+  }
+  return NOT_RECORDED.test(cell) ? '' : cell;
+}
+
+/** A row with a depth is a dive whatever its activity is called: "Wreck", "Photo". */
+function otherActivityTest(headers: readonly Header[]): (row: Row) => boolean {
+  const activity = headers.findIndex(
+    ({terms}) =>
+      terms.has('activity') &&
+      [...terms].every(term => term === 'activity' || term === 'type'),
+  );
+  const depths = headers.flatMap(({matches}, index) =>
+    matches.maxDepth ? [index] : [],
+  );
+  return ({cells}) => {
+    const name = cells[activity];
+    return (
+      !!name &&
+      !depths.some(index => /[1-9]/.test(cells[index] ?? '')) &&
+      !wordsOf(name).flatMap(divingWord).includes('diving')
+    );
+  };
+}
+
+/** Gives a sheet with year, month and day columns one more, with the whole date. */
+function withJoinedDate(table: Table): Table {
+  const {headers, rows} = table;
+  const parts = (['year', 'month', 'day'] as const).map(part =>
+    headers.findIndex(({terms}) => terms.size === 1 && terms.has(part)),
+  );
+  if (parts.includes(-1) || headers.some(({terms}) => terms.has('date'))) {
+    return table;
+  }
+  const title = parts.map(index => headers[index]?.title).join('-');
+  return {
+    ...table,
+    headers: [{...readHeader('date'), title}, ...headers],
+    rows: rows.map(row => ({
+      ...row,
+      cells: [
+        parts
+          .map(index => row.cells[index])
+          .filter(Boolean)
+          .join('-'),
+        ...row.cells,
+      ],
+    })),
+  };
+}
+
+/** With `anyTable`, a table whose headers are missing or unknown is taken too. */
+export function* readTable(file: string, anyTable: boolean): Job<Table> {
+  if (file.length > MAX_FILE_BYTES) {
+    throw new FileRefusal('tooLarge');
+  }
+  const endsLinesWithReturn = /\r\n?|\n/.exec(file)?.[0] === '\r';
+  const text = endsLinesWithReturn ? file.replace(/\r\n?/g, '\n') : file;
+  const start = findHeader(text) ?? (anyTable ? findAnyTable(text) : null);
+  if (!start) {
+    throw new FileRefusal(whyNoTable(text));
+  }
+
+  const {delimiter, isSpaced, sampleHeaders} = start;
+  const allRows = yield* splitRows(
+    // A quote opens a cell only directly after the separator.
+    isSpaced
+      ? text.replace(
+          new RegExp(`[${delimiter}] "(?!"[^"${delimiter}\r\n])`, 'g'),
+          `${delimiter}"`,
+        )
+      : text,
+    {delimiter, width: Math.max(start.headers.length, sampleHeaders.length)},
+  );
+
+  const headers = [...start.headers, ...sampleHeaders];
+  const isBackup = DIVE_COLUMNS.every(
+    ({title}, index) =>
+      headers[index]?.title.toLowerCase() === title.toLowerCase(),
+  );
+  const table: Table = {headers, rows: [], isBackup, otherActivities: 0};
+  const pickBody = bodyPicker(start);
+  const isOtherActivity = otherActivityTest(headers);
+  yield* inSlices(allRows, [0.7, 0.9], fileRow => {
+    const row = pickBody(fileRow);
+    if (row && !isBackup) {
+      const above = table.rows.at(-1)?.cells;
+      row.cells = row.cells.map((cell, index) =>
+        plainCell(cell, above?.[index]),
+      );
+    }
+    if (row && isOtherActivity(row)) {
+      table.otherActivities++;
+    } else if (row?.cells.some(Boolean)) {
+      table.rows.push(row);
+    }
+  });
+  if (table.rows.length === 0) {
+    throw new FileRefusal('noDives');
+  }
+  return withJoinedDate(table);
+}
+
+/** A column's first filled cells. */
+export function valuesOf({rows}: Table, column: number, limit = 200): string[] {
+  const values: string[] = [];
+  for (let index = 0; index < rows.length && values.length < limit; index++) {
+    const cell = rows[index]?.cells[column];
+    if (cell) {
+      values.push(cell);
+    }
+  }
+  return values;
+}
