@@ -1,8 +1,7 @@
 import type {CalendarDate} from '../models/calendar';
 import {AL80} from '../models/dives/tanks';
-import type {Totals} from '../models/dives/totals';
+import {compareText} from '../models/text';
 import type {DiverFacts, TripFacts} from '../models/trips/facts';
-import {assessReadiness, type ReadinessRow} from '../models/trips/readiness';
 import {splitTrips} from '../models/trips/timeline';
 import type {Trip} from '../models/trips/trip';
 import {readAdvice} from './advice-service';
@@ -12,6 +11,7 @@ import {GEAR_STATUS_TOPICS, readGearStatuses} from './gear-service';
 import {
   type DiveFilter,
   readCareer,
+  readDiveIds,
   readTotals,
 } from './logbook/logbook-service';
 
@@ -40,7 +40,7 @@ async function readDiverFacts(data: LocalData): Promise<DiverFacts> {
   return {profile, certifications, policies, gear, career};
 }
 
-async function addTrip(
+async function withTrip(
   data: LocalData,
   diver: DiverFacts,
   trip: Trip,
@@ -65,20 +65,14 @@ export async function readTripFacts(
     data.records.find('trip', tripId),
     readDiverFacts(data),
   ]);
-  return trip && addTrip(data, diver, trip);
+  return trip && withTrip(data, diver, trip);
 }
 
-export interface TripSummary {
-  trip: Trip;
-  logged: Totals;
-  /** Null once the trip is over. */
-  readiness: ReadinessRow[] | null;
-}
-
+/** A past trip needs no facts, so the list costs the same however many there are. */
 export async function readTripList(
   data: LocalData,
   today: CalendarDate,
-): Promise<Record<'upcoming' | 'past', TripSummary[]>> {
+): Promise<{upcoming: TripFacts[]; past: Trip[]}> {
   const [trips, diver] = await Promise.all([
     data.records.all('trip'),
     readDiverFacts(data),
@@ -86,17 +80,22 @@ export async function readTripList(
   const {upcoming, past} = splitTrips(trips, today);
   return {
     upcoming: await Promise.all(
-      upcoming.map(async trip => {
-        const facts = await addTrip(data, diver, trip);
-        return {trip, logged: facts.logged, readiness: assessReadiness(facts)};
-      }),
+      upcoming.map(trip => withTrip(data, diver, trip)),
     ),
-    past: await Promise.all(
-      past.map(async trip => ({
-        trip,
-        logged: await readTotals(data, divesOf(trip)),
-        readiness: null,
-      })),
-    ),
+    past,
   };
+}
+
+/** The photos of a trip's dives, in the order in which they were added. */
+export async function readTripPhotoIds(
+  data: LocalData,
+  trip: Trip,
+): Promise<string[]> {
+  const photos = await data.records.childrenOf(
+    'photo',
+    await readDiveIds(data, divesOf(trip)),
+  );
+  return photos
+    .sort((a, b) => compareText(a.createdAt, b.createdAt))
+    .map(photo => photo.id);
 }

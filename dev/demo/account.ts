@@ -2,11 +2,13 @@ import type {CalendarDate} from '../../models/calendar';
 import {demoDives} from './dives';
 import {demoProfile} from './profile';
 import type {DemoEdit} from './records';
+import {demoTrips} from './trips';
 
 /** One entry for each feature. */
 const PARTS: Array<(today: CalendarDate) => DemoEdit[]> = [
   demoProfile,
   demoDives,
+  demoTrips,
 ];
 
 export function demoAccount(today: CalendarDate): DemoEdit[] {

@@ -24,7 +24,7 @@ const LATEST_KIT = {
 } as const;
 
 /** Each holiday keeps its season, whatever today's date is. */
-function earlierHolidays(today: CalendarDate): Holiday[] {
+export function earlierHolidays(today: CalendarDate): Holiday[] {
   const lastYear = Number(addMonths(today, -8).slice(0, 4));
   const buddies = ['Marta', 'Marta', 'Jonas'];
   const usual = {divesPerDay: 2, buddies};

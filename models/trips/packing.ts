@@ -1,4 +1,5 @@
 import type {Gear} from '../gear/gear';
+import {compareGear} from '../gear/inventory';
 import {compareText} from '../text';
 import type {TripData} from './trip';
 
@@ -10,31 +11,26 @@ const STANDARD_ITEMS = {
 } as const;
 
 type StandardGroup = keyof typeof STANDARD_ITEMS;
-export type StandardItem = (typeof STANDARD_ITEMS)[StandardGroup][number];
+type StandardItem = (typeof STANDARD_ITEMS)[StandardGroup][number];
 
 type Thing =
   | {kind: 'gear'; key: string; gear: Gear}
   | {kind: 'standard'; key: StandardItem}
   | {kind: 'own'; key: string; name: string};
 
-export type PackingItem = Thing & {packed: boolean};
+export type PackingItem = Thing & {isTaken: boolean; isPacked: boolean};
 
-export interface PackingGroup {
+interface PackingGroup {
   name: 'gear' | StandardGroup | 'own';
   items: PackingItem[];
 }
 
 export interface PackingList {
   groups: PackingGroup[];
-  notTaking: PackingItem[];
+  /** Both count only what is taken. */
   packedCount: number;
   itemCount: number;
 }
-
-export type PackingChoices = Pick<
-  TripData,
-  'packed' | 'notTaking' | 'ownItems'
->;
 
 /** Everything that is not retired goes, unless the diver says otherwise. */
 export function takenGear<Item extends Gear>(
@@ -46,7 +42,11 @@ export function takenGear<Item extends Gear>(
 
 /** Built from today's gear, so a tick for gear that is gone counts for nothing. */
 export function packingList(
-  choices: PackingChoices,
+  {
+    packed,
+    notTaking,
+    ownItems,
+  }: Pick<TripData, 'packed' | 'notTaking' | 'ownItems'>,
   gear: readonly Gear[],
 ): PackingList {
   const group = (
@@ -56,14 +56,16 @@ export function packingList(
     name,
     items: things.map(thing => ({
       ...thing,
-      packed: choices.packed[thing.key] === true,
+      isTaken: !notTaking[thing.key],
+      isPacked: packed[thing.key] === true,
     })),
   });
-  const everything = [
+  const groups = [
     group(
       'gear',
       gear
         .filter(item => !item.retired)
+        .sort(compareGear)
         .map(item => ({kind: 'gear', key: item.id, gear: item})),
     ),
     ...(Object.keys(STANDARD_ITEMS) as StandardGroup[]).map(name =>
@@ -74,21 +76,16 @@ export function packingList(
     ),
     group(
       'own',
-      Object.entries(choices.ownItems)
+      Object.entries(ownItems)
         .sort(([a], [b]) => compareText(a, b))
         .map(([key, name]) => ({kind: 'own', key, name})),
     ),
-  ];
+  ].filter(({items}) => items.length > 0);
 
-  const isTaken = ({key}: PackingItem): boolean => !choices.notTaking[key];
-  const items = everything.flatMap(each => each.items);
-  const taken = items.filter(isTaken);
+  const taken = groups.flatMap(({items}) => items).filter(item => item.isTaken);
   return {
-    groups: everything
-      .map(each => ({...each, items: each.items.filter(isTaken)}))
-      .filter(each => each.items.length > 0),
-    notTaking: items.filter(item => !isTaken(item)),
-    packedCount: taken.filter(item => item.packed).length,
+    groups,
+    packedCount: taken.filter(item => item.isPacked).length,
     itemCount: taken.length,
   };
 }

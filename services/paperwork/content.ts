@@ -124,12 +124,7 @@ function adviceFields({advice}: TripFacts, writer: Writer): Field[] {
   // The blank body weight already explains a blank lead.
   const field = writer.fieldsFrom(undefined);
   return [
-    field(
-      'suit',
-      suggestedStep === 'semidry'
-        ? format.t('paperwork.semidryOrDrysuit')
-        : format.suitStep(suggestedStep),
-    ),
+    field('suit', format.suggestedSuit(suggestedStep)),
     field('lead', inBothUnits('lead', leadKg)),
     ...(loggedLeadKg === null
       ? []

@@ -39,7 +39,7 @@ test('a tick for gear that is gone counts for nothing', () => {
   expect(listOf(choices, [])).toMatchObject({packedCount: 1, itemCount: 13});
 });
 
-test('every item is either taken or not, and only taken ones count', () => {
+test('every item keeps its place, and only taken ones count', () => {
   const keys = keysOf(itemsOf(listOf({})));
   const flags = fc.dictionary(fc.constantFrom(...keys, 'gone'), fc.boolean());
   fc.assert(
@@ -47,10 +47,8 @@ test('every item is either taken or not, and only taken ones count', () => {
       const list = listOf({packed, notTaking});
       const taken = keys.filter(key => !notTaking[key]);
 
-      expect(keysOf(itemsOf(list))).toEqual(taken);
-      expect(keysOf(list.notTaking)).toEqual(
-        keys.filter(key => notTaking[key]),
-      );
+      expect(keysOf(itemsOf(list))).toEqual(keys);
+      expect(keysOf(itemsOf(list).filter(item => item.isTaken))).toEqual(taken);
       expect(list.itemCount).toBe(taken.length);
       expect(list.packedCount).toBe(taken.filter(key => packed[key]).length);
     }),

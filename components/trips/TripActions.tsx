@@ -1,0 +1,42 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {TripFacts} from '../../models/trips/facts';
+import {packingList} from '../../models/trips/packing';
+import {Button} from '../generic/Button';
+import {SideBySide} from '../generic/Layout';
+import {useAppNavigation} from '../routes';
+import {PaperworkSheet} from './PaperworkSheet';
+
+export function TripActions({facts}: {facts: TripFacts}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const [isSharing, setSharing] = useState(false);
+  const {packedCount, itemCount} = packingList(facts.trip, facts.gear);
+  return (
+    <>
+      <SideBySide>
+        <Button
+          kind="secondary"
+          icon={ListChecks}
+          label={t('trips.packing.open', {
+            packed: packedCount,
+            total: itemCount,
+          })}
+          onPress={() =>
+            navigation.navigate('Packing', {tripId: facts.trip.id})
+          }
+        />
+        <Button
+          icon={FileText}
+          label={t('paperwork.sheet.title')}
+          onPress={() => setSharing(true)}
+        />
+      </SideBySide>
+      {isSharing && (
+        <PaperworkSheet facts={facts} onClose={() => setSharing(false)} />
+      )}
+    </>
+  );
+}

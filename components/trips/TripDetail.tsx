@@ -1,0 +1,79 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import type {ReactElement} from 'react';
+import {stageOn} from '../../models/trips/timeline';
+import {readTripFacts, TRIP_TOPICS} from '../../services/trip-service';
+import {Absent} from '../generic/Absent';
+import {Button} from '../generic/Button';
+import {DeleteButton} from '../generic/DeleteButton';
+import {useFormat} from '../generic/hooks/use-format';
+import {useLiveQuery} from '../generic/hooks/use-live-query';
+import {useToday} from '../generic/hooks/use-today';
+import {PageTitle} from '../generic/PageTitle';
+import {Screen} from '../generic/Screen';
+import {type RouteProps, useAppNavigation} from '../routes';
+import {DivingPanel} from './DivingPanel';
+import {ReadinessPanel} from './ReadinessPanel';
+import {StagePill} from './StagePill';
+import {TripActions} from './TripActions';
+import {TripPhotos} from './TripPhotos';
+import {describePlan} from './wording';
+
+export function TripDetail({route}: RouteProps<'TripDetail'>): ReactElement {
+  const {tripId} = route.params;
+  const format = useFormat();
+  const {t} = format;
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const facts = useLiveQuery({
+    key: ['tripFacts', tripId],
+    topics: TRIP_TOPICS,
+    read: account => readTripFacts(account, tripId),
+  });
+  if (!facts) {
+    return <Absent record={facts} />;
+  }
+
+  const {trip} = facts;
+  const now = stageOn(trip, today);
+  const isOver = now.stage === 'past';
+  return (
+    <Screen
+      actions={[
+        {
+          icon: Pencil,
+          label: t('actions.edit'),
+          onPress: () => navigation.navigate('TripForm', {tripId}),
+        },
+      ]}
+      footer={!isOver && <TripActions facts={facts} />}>
+      <PageTitle
+        title={trip.destination}
+        subtitle={[describePlan(trip, format), trip.shopName]
+          .filter(Boolean)
+          .join('\n')}>
+        <StagePill stage={now} />
+      </PageTitle>
+      {now.stage !== 'ahead' && (
+        <>
+          <DivingPanel facts={facts} />
+          <Button
+            kind={isOver ? 'secondary' : 'primary'}
+            icon={Plus}
+            label={t(isOver ? 'trips.diving.logDay' : 'trips.diving.logToday')}
+            onPress={() => navigation.navigate('DayEntry', {tripId})}
+          />
+        </>
+      )}
+      {!isOver && <ReadinessPanel facts={facts} />}
+      <TripPhotos trip={trip} />
+      <DeleteButton
+        type="trip"
+        ids={[tripId]}
+        label={t('trips.delete')}
+        title={t('trips.deleteTitle')}
+        body={t('trips.deleteBody')}
+      />
+    </Screen>
+  );
+}

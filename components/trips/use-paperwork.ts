@@ -1,0 +1,29 @@
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import type {Language} from '../../models/language';
+import type {TripFacts} from '../../models/trips/facts';
+import {
+  makePaperwork,
+  type Paperwork,
+} from '../../services/paperwork/paperwork-service';
+import {useAccount, useAdapters} from '../../store/hooks';
+
+/** Makes the PDF while the diver reads the warnings, and again if its facts change. */
+export function usePaperwork(
+  facts: TripFacts,
+  language: Language,
+): UseQueryResult<Paperwork> {
+  const {email, photos} = useAccount();
+  const {files} = useAdapters();
+  return useQuery({
+    queryKey: ['paperwork', facts, language],
+    queryFn: () =>
+      makePaperwork(facts, {
+        language,
+        email,
+        readPhoto: id => photos.bytesOf(id),
+        readFont: name => files.readFont(name),
+      }),
+    placeholderData: previous => previous,
+    throwOnError: false,
+  });
+}
