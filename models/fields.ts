@@ -10,6 +10,11 @@ export type FieldProblem =
   | 'inFuture'
   | 'endAboveStart';
 
+/** Values that are still being typed: any of them may be empty. */
+export type Unfinished<Values> = {
+  [Field in keyof Values]?: Values[Field] | null;
+};
+
 export const MAX_NAME_LENGTH = 200;
 export const MAX_NOTES_LENGTH = 10_000;
 

@@ -5,6 +5,7 @@ import type {DiveData} from './dive';
 /** What the logbook can be browsed by, and suggests while typing. */
 export const LABEL_KINDS = ['location', 'site', 'buddy', 'tag'] as const;
 export type LabelKind = (typeof LABEL_KINDS)[number];
+export type Grouping = LabelKind | 'year';
 
 /** "Marta, Jonas" is two names. Repeats are dropped, whatever their case. */
 export function splitNames(text: string): string[] {
@@ -45,4 +46,16 @@ export function searchWords(query: string): string[] {
   return [...new Set(fold(query).split(/\s+/))]
     .filter(word => word !== '')
     .slice(0, MAX_SEARCH_WORDS);
+}
+
+/** Parts a list that is being typed into its finished names and the one after the last comma. */
+export function splitLastName(text: string): {
+  finished: string[];
+  last: string;
+} {
+  const start = text.search(/[^,;]*$/);
+  return {
+    finished: splitNames(text.slice(0, start)),
+    last: text.slice(start).trim(),
+  };
 }
