@@ -6,7 +6,7 @@ import {
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
 import type {DiveData} from '../models/dives/dive';
-import type {LabelKind} from '../models/dives/labels';
+import type {Grouping} from '../models/dives/labels';
 import type {Signal} from '../models/signals';
 import type {TripData} from '../models/trips/trip';
 
@@ -15,8 +15,8 @@ export type PageRoutes = {
   Log: undefined;
   DiveDetail: {diveId: string};
   Browse: undefined;
-  Groups: {grouping: LabelKind | 'year'};
-  GroupDives: {grouping: LabelKind | 'year'; name: string};
+  Groups: {grouping: Grouping};
+  GroupDives: {grouping: Grouping; name: string};
   Statistics: undefined;
 
   Calculator: {waterTempC: number} | undefined;
@@ -46,6 +46,7 @@ export type PageRoutes = {
 export type TaskRoutes = {
   DayEntry: {tripId?: string; kit?: Partial<DiveData>} | undefined;
   DiveEdit: {diveId: string};
+  BulkEdit: {diveIds: string[]};
 
   TripForm:
     | {tripId?: string; plan?: Partial<TripData>; onlyRentals?: boolean}

@@ -1,3 +1,4 @@
 import type {FeatureStack} from '../routes';
+import {DiveScreen} from './DiveScreen';
 
-export const diveDetailStack: FeatureStack = {};
+export const diveDetailStack: FeatureStack = {pages: {DiveDetail: DiveScreen}};

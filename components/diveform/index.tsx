@@ -1,3 +1,12 @@
 import type {FeatureStack} from '../routes';
+import {BulkEditScreen} from './BulkEditScreen';
+import {DayEntryScreen} from './DayEntryScreen';
+import {DiveEditScreen} from './DiveEditScreen';
 
-export const diveFormStack: FeatureStack = {};
+export const diveFormStack: FeatureStack = {
+  tasks: {
+    DayEntry: DayEntryScreen,
+    DiveEdit: DiveEditScreen,
+    BulkEdit: BulkEditScreen,
+  },
+};

@@ -1,3 +1,6 @@
 import type {FeatureStack} from '../routes';
+import {FiguresScreen} from './FiguresScreen';
 
-export const statisticsStack: FeatureStack = {};
+export const statisticsStack: FeatureStack = {
+  pages: {Statistics: FiguresScreen},
+};

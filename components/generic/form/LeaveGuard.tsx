@@ -7,37 +7,47 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Dialog} from '../Dialog';
 
+interface Props {
+  hasUnsavedWork: boolean;
+  /** For a form whose draft outlives it. The diver may then also leave and keep the draft. */
+  onDiscardDraft?: () => void;
+}
+
 /** Asks before the screen is left, by any route, while it holds unsaved work. */
 export function LeaveGuard({
   hasUnsavedWork,
-}: {
-  hasUnsavedWork: boolean;
-}): ReactElement | null {
+  onDiscardDraft,
+}: Props): ReactElement | null {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedWork, ({data}) => setHeldBack(data.action));
-
-  function discard(action: NavigationAction): void {
-    setHeldBack(null);
-    navigation.dispatch(action);
+  if (!heldBack) {
+    return null;
   }
 
+  const leave = (): void => {
+    setHeldBack(null);
+    navigation.dispatch(heldBack);
+  };
+  const discard = (): void => {
+    onDiscardDraft?.();
+    leave();
+  };
+  const keepDraft = onDiscardDraft
+    ? [{label: t('common.finishLater'), onPress: leave}]
+    : [];
+
   return (
-    heldBack && (
-      <Dialog
-        title={t('common.discardTitle')}
-        body={t('common.discardBody')}
-        actions={[
-          {
-            kind: 'danger',
-            label: t('common.discard'),
-            onPress: () => discard(heldBack),
-          },
-        ]}
-        cancelLabel={t('common.keepEditing')}
-        onCancel={() => setHeldBack(null)}
-      />
-    )
+    <Dialog
+      title={t('common.discardTitle')}
+      body={t('common.discardBody')}
+      actions={[
+        ...keepDraft,
+        {kind: 'danger', label: t('common.discard'), onPress: discard},
+      ]}
+      cancelLabel={t('common.keepEditing')}
+      onCancel={() => setHeldBack(null)}
+    />
   );
 }

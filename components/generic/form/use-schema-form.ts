@@ -7,11 +7,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type {z} from 'zod';
-
-/** Values that are still being typed: any of them may be empty. */
-export type Unfinished<Values> = {
-  [Field in keyof Values]?: Values[Field] | null;
-};
+import type {Unfinished} from '../../../models/fields';
 
 export type Form<Values extends FieldValues> = UseFormReturn<Values>;
 

@@ -39,6 +39,7 @@ export const common = {
     discardTitle: 'Discard your changes?',
     discardBody: 'What you entered here has not been saved.',
     discard: 'Discard',
+    finishLater: 'Finish later',
     keepEditing: 'Keep editing',
   },
   tabs: {

@@ -1,0 +1,38 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  type DiveFilter,
+  readCareer,
+  readTotals,
+} from '../../services/logbook/logbook-service';
+import {joinFacts} from '../../translation/formatter';
+import {useFormat} from '../generic/hooks/use-format';
+import {useLiveQuery} from '../generic/hooks/use-live-query';
+import {Text} from '../generic/Text';
+
+/** Without a filter, the dives before this logbook count too. */
+export function TotalsLine({
+  filter,
+}: {
+  filter: DiveFilter | null;
+}): ReactElement | null {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const totals = useLiveQuery({
+    key: ['totals', filter],
+    topics: ['dive', 'profile'],
+    read: data => (filter ? readTotals(data, filter) : readCareer(data)),
+    keepPrevious: true,
+  });
+  if (!totals?.bottomTimeMin) {
+    return null;
+  }
+  return (
+    <Text variant="secondary" color="quiet" aria-live="polite">
+      {joinFacts(
+        t('dive.count', {count: totals.diveCount}),
+        format.totalTime(totals.bottomTimeMin),
+      )}
+    </Text>
+  );
+}

@@ -1,0 +1,38 @@
+import {keepPreviousData, useInfiniteQuery} from '@tanstack/react-query';
+import {
+  type DiveFilter,
+  type DiveSummary,
+  PAGE_SIZE,
+  type Place,
+  readDivePage,
+} from '../../services/logbook/logbook-service';
+import {useAccount} from '../../store/hooks';
+
+interface DivePages {
+  dives: DiveSummary[] | undefined;
+  /** The dives are still those of the previous filter. */
+  isOutdated: boolean;
+  loadMore: () => void;
+}
+
+const flatten = ({pages}: {pages: DiveSummary[][]}): DiveSummary[] =>
+  pages.flat();
+
+export function useDivePages(filter: DiveFilter): DivePages {
+  const account = useAccount();
+  const {data, isPlaceholderData, fetchNextPage} = useInfiniteQuery({
+    queryKey: ['divePages', filter],
+    meta: {topics: ['dive', 'profile', 'outbox']},
+    queryFn: ({pageParam}) => readDivePage(account, filter, pageParam),
+    initialPageParam: undefined as Place | undefined,
+    getNextPageParam: (page): Place | undefined => page[PAGE_SIZE - 1],
+    select: flatten,
+    placeholderData: keepPreviousData,
+  });
+  // Cancelling a refresh for the next page would leave the earlier pages out of date.
+  return {
+    dives: data,
+    isOutdated: isPlaceholderData,
+    loadMore: () => fetchNextPage({cancelRefetch: false}),
+  };
+}
