@@ -6,7 +6,7 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Leadline</title>
-    <link rel="icon" href="./mark.svg" />
+    <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

@@ -1,5 +1,5 @@
 import {type ReactElement, useState} from 'react';
-import mark from '../mark.svg';
+import mark from '../../../ios/Leadline/Images.xcassets/LaunchMark.imageset/LaunchMark@2x.png';
 import {AccountTools} from './AccountTools';
 import {DeviceSwitches} from './DeviceSwitches';
 import {Inbox} from './Inbox';
@@ -11,6 +11,7 @@ export function Workbench(): ReactElement {
   const [launches, setLaunches] = useState(0);
   return (
     <main className="workbench">
+      <link rel="icon" href={mark} />
       <PhoneFrame key={launches} />
       <aside className="panel" aria-label="Development tools">
         <header>
