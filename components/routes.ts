@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
+import type {CalendarDate} from '../models/calendar';
 import type {DiveData} from '../models/dives/dive';
 import type {Grouping} from '../models/dives/labels';
 import type {Signal} from '../models/signals';
@@ -44,7 +45,8 @@ export type PageRoutes = {
 
 /** Tasks cover the tabs until they are finished or closed. */
 export type TaskRoutes = {
-  DayEntry: {tripId?: string; kit?: Partial<DiveData>} | undefined;
+  DayEntry:
+    {tripId?: string; date?: CalendarDate; kit?: Partial<DiveData>} | undefined;
   DiveEdit: {diveId: string};
   BulkEdit: {diveIds: string[]};
 

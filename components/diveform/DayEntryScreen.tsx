@@ -15,13 +15,12 @@ import {DayForm} from './DayForm';
 /** An unsaved day comes back as it was left; otherwise today starts with one dive. */
 async function openDay(
   data: LocalData,
-  {tripId, kit}: TaskRoutes['DayEntry'] = {},
+  {tripId, kit, date = localDateAt(Date.now())}: TaskRoutes['DayEntry'] = {},
 ): Promise<{draft: DayDraft; isRestored: boolean}> {
   const kept = await readDayDraft(data);
   if (kept) {
     return {draft: kit ? addDive(kept, newId(), kit) : kept, isRestored: true};
   }
-  const date = localDateAt(Date.now());
   const start = await readStartingPoint(data, date, tripId);
   return {
     draft: addDive({date, start, dives: []}, newId(), kit),

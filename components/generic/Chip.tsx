@@ -46,6 +46,7 @@ const useStyles = themedStyles(theme => ({
   target: {maxWidth: '100%'},
   pill: {
     minHeight: 40,
+    justifyContent: 'center',
     paddingHorizontal: space.lg,
     borderRadius: radius.sheet,
     backgroundColor: theme.panel,

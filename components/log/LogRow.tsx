@@ -5,10 +5,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {DiveSummary} from '../../services/logbook/logbook-service';
 import {PAGE_MARGIN} from '../../stylesheets/tokens';
+import {DayHeading} from '../generic/dive/DayHeading';
 import {DiveRow} from '../generic/dive/DiveRow';
 import {SwipeRow} from '../generic/SwipeRow';
 import {useAppNavigation} from '../routes';
-import {DayHeading} from './DayHeading';
 
 interface Props {
   dive: DiveSummary;

@@ -14,6 +14,7 @@ import {useAccount} from '../../store/hooks';
 import {PAGE_MARGIN, space} from '../../stylesheets/tokens';
 import {DeleteDialog} from '../generic/DeleteDialog';
 import {diveDeletion} from '../generic/dive/deletion';
+import {useDivePages} from '../generic/dive/use-dive-pages';
 import {EmptyState} from '../generic/EmptyState';
 import {FLOATING_CLEARANCE} from '../generic/FloatingButton';
 import {Column} from '../generic/Layout';
@@ -25,7 +26,6 @@ import {useAppNavigation} from '../routes';
 import {LogRow} from './LogRow';
 import {SelectionBar} from './SelectionBar';
 import {TotalsLine} from './TotalsLine';
-import {useDivePages} from './use-dive-pages';
 import {useSelection} from './use-selection';
 
 interface Props extends Pick<ScreenProps, 'leading' | 'actions' | 'floating'> {

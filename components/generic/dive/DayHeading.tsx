@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import type {DiveSummary} from '../../services/logbook/logbook-service';
-import {PAGE_MARGIN, space} from '../../stylesheets/tokens';
-import {themedStyles} from '../../stylesheets/use-theme';
-import {useFormat} from '../generic/hooks/use-format';
-import {Row} from '../generic/Layout';
-import {Text} from '../generic/Text';
+import type {DiveSummary} from '../../../services/logbook/logbook-service';
+import {PAGE_MARGIN, space} from '../../../stylesheets/tokens';
+import {themedStyles} from '../../../stylesheets/use-theme';
+import {useFormat} from '../hooks/use-format';
+import {Row} from '../Layout';
+import {Text} from '../Text';
 
 export function DayHeading({
   date,

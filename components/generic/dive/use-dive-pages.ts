@@ -5,8 +5,8 @@ import {
   PAGE_SIZE,
   type Place,
   readDivePage,
-} from '../../services/logbook/logbook-service';
-import {useAccount} from '../../store/hooks';
+} from '../../../services/logbook/logbook-service';
+import {useAccount} from '../../../store/hooks';
 
 interface DivePages {
   dives: DiveSummary[] | undefined;
