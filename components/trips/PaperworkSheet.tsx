@@ -70,6 +70,16 @@ export function PaperworkSheet({facts, onClose}: Props): ReactElement {
 
   return (
     <Sheet title={t('paperwork.sheet.title')} onClose={onClose} footer={footer}>
+      <Select
+        label={t('paperwork.sheet.language')}
+        hint={
+          paperwork &&
+          t('paperwork.sheet.summary', {count: paperwork.pageCount})
+        }
+        options={LANGUAGE_OPTIONS}
+        value={language}
+        onChange={setLanguage}
+      />
       {hasWarnings ? (
         <View>
           <Banner tone="amber" message={t('paperwork.sheet.incomplete')} />
@@ -89,16 +99,6 @@ export function PaperworkSheet({facts, onClose}: Props): ReactElement {
           <Banner tone="green" message={t('paperwork.sheet.complete')} />
         )
       )}
-      <Select
-        label={t('paperwork.sheet.language')}
-        hint={
-          paperwork &&
-          t('paperwork.sheet.summary', {count: paperwork.pageCount})
-        }
-        options={LANGUAGE_OPTIONS}
-        value={language}
-        onChange={setLanguage}
-      />
     </Sheet>
   );
 }

@@ -20,6 +20,7 @@ export function StagePill({stage}: {stage: TripStage}): ReactElement {
 
 const useStyles = themedStyles(theme => ({
   pill: {
+    marginVertical: space.xs,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.pill,

@@ -9,7 +9,13 @@ import {SideBySide} from '../generic/Layout';
 import {useAppNavigation} from '../routes';
 import {PaperworkSheet} from './PaperworkSheet';
 
-export function TripActions({facts}: {facts: TripFacts}): ReactElement {
+interface Props {
+  facts: TripFacts;
+  /** Before the trip, the paperwork is the main action. */
+  isAhead: boolean;
+}
+
+export function TripActions({facts, isAhead}: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const [isSharing, setSharing] = useState(false);
@@ -29,6 +35,7 @@ export function TripActions({facts}: {facts: TripFacts}): ReactElement {
           }
         />
         <Button
+          kind={isAhead ? 'primary' : 'secondary'}
           icon={FileText}
           label={t('paperwork.sheet.title')}
           onPress={() => setSharing(true)}

@@ -49,7 +49,11 @@ export function TripCard({facts}: {facts: TripFacts}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  top: {gap: space.xs, borderBottomLeftRadius: 0, borderBottomRightRadius: 0},
+  top: {
+    paddingTop: space.md,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
   bottom: {
     paddingTop: space.md,
     borderTopLeftRadius: 0,

@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
-import {stageOn} from '../../models/trips/timeline';
+import {nextDayToLog, stageOn} from '../../models/trips/timeline';
 import {readTripFacts, TRIP_TOPICS} from '../../services/trip-service';
 import {Absent} from '../generic/Absent';
 import {Button} from '../generic/Button';
@@ -16,6 +16,7 @@ import {DivingPanel} from './DivingPanel';
 import {ReadinessPanel} from './ReadinessPanel';
 import {StagePill} from './StagePill';
 import {TripActions} from './TripActions';
+import {TripDives} from './TripDives';
 import {TripPhotos} from './TripPhotos';
 import {describePlan} from './wording';
 
@@ -34,11 +35,12 @@ export function TripDetail({route}: RouteProps<'TripDetail'>): ReactElement {
     return <Absent record={facts} />;
   }
 
-  const {trip} = facts;
+  const {trip, logged} = facts;
   const now = stageOn(trip, today);
   const isOver = now.stage === 'past';
   return (
     <Screen
+      scrolls={false}
       actions={[
         {
           icon: Pencil,
@@ -46,34 +48,48 @@ export function TripDetail({route}: RouteProps<'TripDetail'>): ReactElement {
           onPress: () => navigation.navigate('TripForm', {tripId}),
         },
       ]}
-      footer={!isOver && <TripActions facts={facts} />}>
-      <PageTitle
-        title={trip.destination}
-        subtitle={[describePlan(trip, format), trip.shopName]
-          .filter(Boolean)
-          .join('\n')}>
-        <StagePill stage={now} />
-      </PageTitle>
-      {now.stage !== 'ahead' && (
-        <>
-          <DivingPanel facts={facts} />
-          <Button
-            kind={isOver ? 'secondary' : 'primary'}
-            icon={Plus}
-            label={t(isOver ? 'trips.diving.logDay' : 'trips.diving.logToday')}
-            onPress={() => navigation.navigate('DayEntry', {tripId})}
+      footer={
+        !isOver && <TripActions facts={facts} isAhead={now.stage === 'ahead'} />
+      }>
+      <TripDives
+        trip={trip}
+        below={
+          <DeleteButton
+            type="trip"
+            ids={[tripId]}
+            label={t('trips.delete')}
+            title={t('trips.deleteTitle')}
+            body={t('trips.deleteBody')}
           />
-        </>
-      )}
-      {!isOver && <ReadinessPanel facts={facts} />}
-      <TripPhotos trip={trip} />
-      <DeleteButton
-        type="trip"
-        ids={[tripId]}
-        label={t('trips.delete')}
-        title={t('trips.deleteTitle')}
-        body={t('trips.deleteBody')}
-      />
+        }>
+        <PageTitle
+          title={trip.destination}
+          subtitle={[describePlan(trip, format), trip.shopName]
+            .filter(Boolean)
+            .join('\n')}>
+          <StagePill stage={now} />
+        </PageTitle>
+        {now.stage !== 'ahead' && (
+          <>
+            <DivingPanel facts={facts} />
+            <Button
+              kind={isOver ? 'secondary' : 'primary'}
+              icon={Plus}
+              label={t(
+                isOver ? 'trips.diving.logDay' : 'trips.diving.logToday',
+              )}
+              onPress={() =>
+                navigation.navigate('DayEntry', {
+                  tripId,
+                  date: isOver ? nextDayToLog(trip, logged.lastDiveOn) : today,
+                })
+              }
+            />
+          </>
+        )}
+        {!isOver && <ReadinessPanel facts={facts} />}
+        <TripPhotos trip={trip} />
+      </TripDives>
     </Screen>
   );
 }

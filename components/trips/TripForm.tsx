@@ -14,9 +14,10 @@ import {Absent} from '../generic/Absent';
 import {DateField} from '../generic/form/DateField';
 import {FormScreen} from '../generic/form/FormScreen';
 import {NumberField, QuantityField} from '../generic/form/NumberField';
+import {RecordToEdit} from '../generic/form/RecordToEdit';
 import {TextField} from '../generic/form/TextField';
 import {type Form, useSchemaForm} from '../generic/form/use-schema-form';
-import {useProfile, useRecord} from '../generic/hooks/use-live-query';
+import {useProfile} from '../generic/hooks/use-live-query';
 import {SideBySide} from '../generic/Layout';
 import {Section} from '../generic/Section';
 import {type RouteProps, useAppNavigation} from '../routes';
@@ -128,15 +129,16 @@ function TripEditor({route, trip, profile}: Props): ReactElement {
 }
 
 export function TripForm({route}: RouteProps<'TripForm'>): ReactElement {
-  const tripId = route.params?.tripId;
-  const trip = useRecord('trip', tripId);
   const profile = useProfile();
-  if (trip === undefined || !profile) {
-    return <Absent />;
-  }
-  return tripId && !trip ? (
-    <Absent record={null} />
-  ) : (
-    <TripEditor route={route} trip={trip} profile={profile} />
+  return (
+    <RecordToEdit type="trip" id={route.params?.tripId}>
+      {trip =>
+        profile ? (
+          <TripEditor route={route} trip={trip} profile={profile} />
+        ) : (
+          <Absent />
+        )
+      }
+    </RecordToEdit>
   );
 }

@@ -57,32 +57,18 @@ export function openFinding(
   }
 }
 
-const PROFILE_SECTIONS = {
-  paperwork: [
-    'nationality',
-    'phone',
-    'medical',
-    'emergencyName',
-    'emergencyPhone',
-  ],
-  experience: ['diveCount', 'lastDive', 'deepest'],
-  body: ['height', 'bodyWeight', 'suitSize', 'shoeSize'],
-} satisfies Record<string, Gap['fields']>;
-type ProfileSection = keyof typeof PROFILE_SECTIONS;
-
 /** Opens the form that fills a gap in the paperwork. */
 export function openGap(
   {navigate}: Navigation,
   trip: Trip,
-  {source, fields}: Gap,
+  {source}: Gap,
 ): void {
   switch (source.type) {
-    case 'profile': {
-      const section = (Object.keys(PROFILE_SECTIONS) as ProfileSection[]).find(
-        name => PROFILE_SECTIONS[name].some(field => field === fields[0]),
-      );
-      return navigate('Profile', section && {section});
-    }
+    case 'contact':
+      return navigate('Profile', {section: 'paperwork'});
+    case 'experience':
+    case 'body':
+      return navigate('Profile', {section: source.type});
     case 'trip':
       return navigate('TripForm', {tripId: trip.id});
     case 'certification':

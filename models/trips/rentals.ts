@@ -1,4 +1,3 @@
-import {isPresent} from '../collections';
 import type {GearCategory} from '../gear/gear';
 import type {Profile} from '../profile';
 import type {Rental, TripData} from './trip';
@@ -25,7 +24,7 @@ export function isRented(
   return rentals.some(rental => rental.category === category);
 }
 
-function ownSize(
+export function ownSize(
   category: GearCategory,
   {suitSize, shoeSizeEU}: Profile,
 ): string | null {
@@ -35,13 +34,14 @@ function ownSize(
   return category === 'wetsuit' || category === 'bcd' ? suitSize : null;
 }
 
-/** The diver's own size first. */
+/** The shop's usual sizes, after the diver's own if that is not among them. */
 export function offeredSizes(
   category: GearCategory,
   profile: Profile,
 ): string[] {
-  const sizes = [ownSize(category, profile), ...(SHOP_SIZES[category] ?? [])];
-  return [...new Set(sizes.filter(isPresent))];
+  const own = ownSize(category, profile);
+  const usual = SHOP_SIZES[category] ?? [];
+  return own === null || usual.includes(own) ? usual : [own, ...usual];
 }
 
 export function newRental(category: GearCategory, profile: Profile): Rental {

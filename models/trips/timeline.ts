@@ -1,4 +1,4 @@
-import {type CalendarDate, daysBetween} from '../calendar';
+import {addDays, type CalendarDate, daysBetween} from '../calendar';
 import {compareText} from '../text';
 import type {TripData} from './trip';
 
@@ -23,6 +23,17 @@ export function stageOn(
         day: daysBetween(startDate, today) + 1,
         dayCount: daysBetween(startDate, endDate) + 1,
       };
+}
+
+/** For catching up on a trip afterwards, one day after the other. */
+export function nextDayToLog(
+  {startDate, endDate}: Dates,
+  lastDiveOn: CalendarDate | null,
+): CalendarDate {
+  if (lastDiveOn === null) {
+    return startDate;
+  }
+  return lastDiveOn < endDate ? addDays(lastDiveOn, 1) : endDate;
 }
 
 /** Each list starts with the trip nearest to today. A trip is upcoming through its last day. */

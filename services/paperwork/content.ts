@@ -6,13 +6,11 @@ import {otherShoeSizes} from '../../models/trips/shoe-size';
 import {joinFacts} from '../../translation/formatter';
 import type {paperwork} from '../../translation/resources/en/paperwork';
 import type {Block, Field, Form} from './form';
-import {cardName, type CardSource, photosOf, type Source} from './gaps';
+import {cardName, type CardSource, photosOf} from './gaps';
 import type {Writer} from './writer';
 
 type SectionKey = keyof typeof paperwork.sections;
 
-const PROFILE: Source = {type: 'profile'};
-const TRIP: Source = {type: 'trip'};
 /** For a date that a card need not have, where a ruled line would ask for one. */
 const NO_DATE = '–';
 
@@ -21,14 +19,17 @@ function diverBlocks(
   email: string,
   writer: Writer,
 ): Block[] {
-  const field = writer.fieldsFrom(PROFILE);
+  // A missing name or birth date is a red readiness row.
+  const required = writer.fieldsFrom(undefined);
+  const field = writer.fieldsFrom({type: 'contact'});
+  const figure = writer.fieldsFrom({type: 'experience'});
   const {date, inBothUnits, format} = writer;
   return [
     {
       kind: 'fields',
       fields: [
-        field('name', profile.displayName),
-        field('birthDate', date(profile.birthDate)),
+        required('name', profile.displayName),
+        required('birthDate', date(profile.birthDate)),
         field('nationality', profile.nationality),
         field('email', email),
         field('phone', profile.phone),
@@ -41,12 +42,12 @@ function diverBlocks(
       kind: 'figures',
       fields: [
         // An empty logbook does not mean that its diver has never dived.
-        field(
+        figure(
           'diveCount',
           career.diveCount > 0 ? format.number(career.diveCount) : null,
         ),
-        field('lastDive', date(career.lastDiveOn)),
-        field('deepest', inBothUnits('depth', career.deepestM)),
+        figure('lastDive', date(career.lastDiveOn)),
+        figure('deepest', inBothUnits('depth', career.deepestM)),
       ],
     },
   ];
@@ -56,7 +57,7 @@ function tripFields(
   {trip}: TripFacts,
   {fieldsFrom, format, inBothUnits}: Writer,
 ): Field[] {
-  const field = fieldsFrom(TRIP);
+  const field = fieldsFrom({type: 'trip'});
   return [
     field('destination', trip.destination),
     field('dates', format.dateRange(trip.startDate, trip.endDate)),
@@ -133,7 +134,7 @@ function adviceFields({advice}: TripFacts, writer: Writer): Field[] {
 }
 
 function sizeFields(facts: TripFacts, writer: Writer): Field[] {
-  const field = writer.fieldsFrom(PROFILE);
+  const field = writer.fieldsFrom({type: 'body'});
   const {heightCm, bodyWeightKg, shoeSizeEU, suitSize} = facts.profile;
   return [
     field('height', writer.inBothUnits('height', heightCm)),

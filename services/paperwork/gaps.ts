@@ -8,13 +8,14 @@ export type CardSource =
   | {type: 'certification'; card: Certification}
   | {type: 'insurance'; card: Insurance};
 
-/** The record that a part of the form comes from, and so where to fill a gap. */
-export type Source = {type: 'profile' | 'trip'} | CardSource;
+/** Where a part of the form comes from, and so where to fill a gap. */
+export type Source =
+  {type: 'contact' | 'experience' | 'body' | 'trip'} | CardSource;
 
 export type FieldKey = keyof typeof paperwork.fields;
 type PhotoGap = keyof typeof paperwork.photoGaps;
 
-/** What the form lacks from one record. */
+/** What the form lacks from one source. */
 export interface Gap {
   source: Source;
   fields: FieldKey[];

@@ -67,7 +67,13 @@ export async function makePaperwork(
   ]);
   const printed = await printForm(form, {language, photos, readFont});
 
-  const sources: Source[] = [{type: 'profile'}, ...cards, {type: 'trip'}];
+  const sources: Source[] = [
+    ...cards,
+    {type: 'contact'},
+    {type: 'experience'},
+    {type: 'body'},
+    {type: 'trip'},
+  ];
   const gaps = sources.map(source => ({
     source,
     fields: writer.blanksOf(source),

@@ -22,9 +22,9 @@ export const firstTrip: Tour = async ({phone, page, t, button, shot}) => {
     .getByRole('textbox', {name: t('dive.fields.waterTempC')})
     .fill('28');
   for (const category of ['regulator', 'wetsuit']) {
-    await button(
-      t('trips.rentals.add', {item: t(`gear.categories.${category}`)}),
-    ).click();
+    await page
+      .getByRole('checkbox', {name: t(`gear.categories.${category}`)})
+      .click();
   }
   await phone.set({diskFull: true});
   await button(t('actions.save')).click();

@@ -112,13 +112,22 @@ test('an empty record prints one page to fill in, and names the blanks', async (
   expect(pages[0]).not.toMatch(/null|undefined/);
   expect(gaps).toMatchObject([
     {
-      source: {type: 'profile'},
-      fields: expect.arrayContaining([
-        'name',
-        'birthDate',
-        'diveCount',
-        'shoeSize',
-      ]),
+      source: {type: 'contact'},
+      fields: [
+        'nationality',
+        'phone',
+        'medical',
+        'emergencyName',
+        'emergencyPhone',
+      ],
+    },
+    {
+      source: {type: 'experience'},
+      fields: ['diveCount', 'lastDive', 'deepest'],
+    },
+    {
+      source: {type: 'body'},
+      fields: ['height', 'bodyWeight', 'suitSize', 'shoeSize'],
     },
     {
       source: {type: 'trip'},

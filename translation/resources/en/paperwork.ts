@@ -60,8 +60,10 @@ export const paperwork = {
     language: 'Language of the PDF',
     complete: 'Everything that the shop needs is filled in.',
     incomplete:
-      'Some things are missing. Blanks print as lines to fill in by hand.',
-    profile: 'Your details',
+      'Not everything is ready. Blanks print as lines to fill in by hand.',
+    contact: 'Your details',
+    experience: 'Your experience',
+    body: 'Your sizes',
     trip: 'Trip details',
     blanks: 'Blank: {{fields}}',
     lettersTitle: 'Letters that can’t be printed',

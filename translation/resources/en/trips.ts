@@ -42,8 +42,7 @@ export const trips = {
   rentals: {
     title: 'Rentals',
     hint: 'Tap what you will rent from the shop.',
-    add: 'Rent: {{item}}',
-    remove: 'Remove: {{item}}',
+    ownSize: 'Your profile says {{size}}.',
     size: '{{item}} size',
     otherSize: 'Other item and its size',
     noSize: 'No size yet',
