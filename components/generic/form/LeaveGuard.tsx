@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Dialog} from '../Dialog';
+import {DiscardDialog} from './DiscardDialog';
 
 interface Props {
   hasUnsavedWork: boolean;
@@ -39,14 +39,9 @@ export function LeaveGuard({
     : [];
 
   return (
-    <Dialog
-      title={t('common.discardTitle')}
-      body={t('common.discardBody')}
-      actions={[
-        ...keepDraft,
-        {kind: 'danger', label: t('common.discard'), onPress: discard},
-      ]}
-      cancelLabel={t('common.keepEditing')}
+    <DiscardDialog
+      alternatives={keepDraft}
+      onDiscard={discard}
       onCancel={() => setHeldBack(null)}
     />
   );
