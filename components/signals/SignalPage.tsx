@@ -8,7 +8,7 @@ import {PageTitle} from '../generic/PageTitle';
 import {SignalPicture} from './SignalPicture';
 
 /** Leaves room for the words on a short phone. */
-const PICTURE_SHARE_OF_HEIGHT = 0.38;
+const PICTURE_SHARE_OF_HEIGHT = 0.34;
 
 interface Props {
   signal: Signal;
@@ -18,13 +18,13 @@ interface Props {
 
 export function SignalPage({signal, isShown}: Props): ReactElement {
   const {t} = useTranslation();
-  const maxWidth = useWindowDimensions().height * PICTURE_SHARE_OF_HEIGHT;
+  const width = useWindowDimensions().height * PICTURE_SHARE_OF_HEIGHT;
   return (
     <ScrollView tabIndex={isShown ? 0 : -1} contentContainerStyle={styles.page}>
-      <PageTitle title={t(`signals.chart.${signal}.name`)} />
-      <View style={[styles.picture, {maxWidth}]}>
+      <View style={[styles.picture, {width}]}>
         <SignalPicture signal={signal} />
       </View>
+      <PageTitle title={t(`signals.chart.${signal}.name`)} />
       <Facts
         columns={1}
         facts={[
@@ -41,5 +41,5 @@ export function SignalPage({signal, isShown}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   page: {padding: PAGE_MARGIN, gap: space.md},
-  picture: {width: '100%', alignSelf: 'center'},
+  picture: {maxWidth: '100%', alignSelf: 'center', marginTop: space.sm},
 });
