@@ -14,7 +14,7 @@ export function DiveFacts({dive}: {dive: Dive}): ReactElement {
       'leadKg',
       joinFacts(
         format.quantity('lead', dive.leadKg),
-        dive.leadFeel && t(`dive.leadFeels.${dive.leadFeel}`),
+        dive.leadFeel && t(`log.leadFelt.${dive.leadFeel}`),
       ),
     ],
     ['tankMaterial', format.tank(dive)],

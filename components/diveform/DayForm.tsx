@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {type ReactElement, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -22,8 +21,8 @@ import {OpenDive} from './OpenDive';
 import {carriedTitle} from './summaries';
 import {useDayEntry} from './use-day-entry';
 
-/** Keeps the dive above in sight when scrolling to a new one. */
-const ROOM_ABOVE = 84;
+/** Keeps the title, or the two dives above, in sight when scrolling to a dive. */
+const ROOM_ABOVE = 148;
 
 interface Props {
   initial: DayDraft;
@@ -76,8 +75,13 @@ export function DayForm({initial, isRestored, tripId}: Props): ReactElement {
           hasErrors={
             open.refusals > 0 && firstIncomplete(draft)?.id === open.id
           }
-          onPress={day.save}
-        />
+          onPress={day.save}>
+          <Button
+            kind="secondary"
+            label={t('diveForm.addDive')}
+            onPress={day.add}
+          />
+        </SaveBar>
       }>
       <Column gap="md">
         <PageTitle title={t('diveForm.title')}>
@@ -127,12 +131,6 @@ export function DayForm({initial, isRestored, tripId}: Props): ReactElement {
             />
           ),
         )}
-        <Button
-          kind="secondary"
-          icon={Plus}
-          label={t('diveForm.addDive')}
-          onPress={day.add}
-        />
       </Column>
       {doomedId && (
         <Dialog

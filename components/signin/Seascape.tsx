@@ -29,7 +29,7 @@ function Sea(): ReactElement {
         style={styles.drawing}>
         <Path d="M0 18q65-30 130 0t130 0 130 0v582H0Z" fill={lagoon} />
         <Path d="M0 72q49 26 98 0t97 0 98 0 97 0v528H0Z" fill={sea} />
-        <Path d={`M52 128${FISH}M88 146${FISH}M44 160${FISH}`} fill={lagoon} />
+        <Path d={`M62 102${FISH}M98 92${FISH}M104 114${FISH}`} fill={lagoon} />
         <Circle cx={314} cy={38} r={3} fill={white} opacity={0.4} />
         <Circle cx={326} cy={72} r={5} fill={white} opacity={0.4} />
         <Circle cx={312} cy={116} r={7} fill={white} opacity={0.4} />

@@ -1,7 +1,8 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../Banner';
 import {Button} from '../Button';
+import {SideBySide} from '../Layout';
 import {FieldError} from './FieldFrame';
 import type {SavePhase} from './use-saving';
 
@@ -11,6 +12,8 @@ interface Props {
   /** Says so here too, as the field itself may be scrolled out of view. */
   hasErrors: boolean;
   onPress: () => void;
+  /** A second button, beside the one that saves. */
+  children?: ReactNode;
 }
 
 export function SaveBar({
@@ -18,6 +21,7 @@ export function SaveBar({
   phase,
   hasErrors,
   onPress,
+  children,
 }: Props): ReactElement {
   const {t} = useTranslation();
   return (
@@ -26,7 +30,10 @@ export function SaveBar({
         <Banner tone="red" message={t('common.saveFailed')} />
       )}
       {hasErrors && <FieldError message={t('errors.checkFields')} />}
-      <Button label={label} busy={phase === 'saving'} onPress={onPress} />
+      <SideBySide>
+        {children}
+        <Button label={label} busy={phase === 'saving'} onPress={onPress} />
+      </SideBySide>
     </>
   );
 }

@@ -124,7 +124,7 @@ export const common = {
     waters: {salt: 'salt water', fresh: 'fresh water'},
     tankMaterials: {aluminium: 'Aluminium', steel: 'Steel'},
     comforts: {cold: 'Cold', ok: 'OK', warm: 'Warm'},
-    leadFeels: {light: 'Too light', right: 'Right', heavy: 'Too heavy'},
+    leadFeels: {light: 'Too light', right: 'Just right', heavy: 'Too heavy'},
     withBuddy: 'with {{buddy}}',
   },
   photos: {

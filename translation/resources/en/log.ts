@@ -27,6 +27,7 @@ export const log = {
   deleteSeveralTitle_other: 'Delete {{count, number}} dives?',
   deleteSeveralBody:
     'Their photos go with them, and later dives are renumbered.',
+  leadFelt: {light: 'too light', right: 'just right', heavy: 'too heavy'},
   previousDive: 'Previous dive',
   nextDive: 'Next dive',
   browse: 'Browse',
