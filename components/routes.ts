@@ -58,7 +58,9 @@ export type TaskRoutes = {
   ServiceForm: {gearId: string; serviceId?: string};
 
   CertificationForm: {certificationId: string} | undefined;
-  InsuranceForm: {insuranceId: string} | undefined;
+  /** With `renews`, the form adds the policy that follows this one. */
+  InsuranceForm: {insuranceId: string; renews?: boolean} | undefined;
+  Counter: {cardId: string} | undefined;
 
   /** `section` is unfolded and scrolled to. */
   Profile: {section: 'body' | 'paperwork' | 'experience'} | undefined;

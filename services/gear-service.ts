@@ -1,11 +1,16 @@
-import type {CalendarDate} from '../models/calendar';
-import type {Gear} from '../models/gear/gear';
+import {addDays, type CalendarDate} from '../models/calendar';
+import type {Gear, ServiceRecord} from '../models/gear/gear';
 import {compareGear} from '../models/gear/inventory';
-import {type GearStatus, serviceCountdown} from '../models/gear/servicing';
+import {
+  type GearStatus,
+  serviceCountdown,
+  serviceStart,
+} from '../models/gear/servicing';
 import {compareText} from '../models/text';
 import type {Topic} from './database/database';
 import type {LocalData} from './database/local-data';
 import type {Reader} from './database/sql';
+import {readTotals} from './logbook/logbook-service';
 
 /** What a gear status is worked out from. */
 export const GEAR_STATUS_TOPICS: Topic[] = ['gear', 'service', 'dive'];
@@ -55,4 +60,34 @@ export async function readGearStatuses({
       countDivesAfter,
     ),
   }));
+}
+
+export interface GearHistory {
+  item: GearStatus;
+  /** Newest first. */
+  services: ServiceRecord[];
+  /** All dives after `item.service.since`, also those beyond the interval. */
+  divesSince: number;
+}
+
+export async function readGearHistory(
+  data: LocalData,
+  gearId: string,
+): Promise<GearHistory | null> {
+  const [item, services] = await Promise.all([
+    data.records.find('gear', gearId),
+    data.records.childrenOf('service', [gearId]),
+  ]);
+  if (!item) {
+    return null;
+  }
+  services.sort((a, b) => compareText(b.date, a.date));
+  const lastServiceOn = services[0]?.date ?? null;
+  const since = serviceStart(item, lastServiceOn);
+  const divesSince =
+    since === null
+      ? 0
+      : (await readTotals(data, {from: addDays(since, 1)})).diveCount;
+  const service = serviceCountdown(item, lastServiceOn, () => divesSince);
+  return {item: {...item, service}, services, divesSince};
 }

@@ -4,6 +4,8 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Plane from 'lucide-react-native/icons/plane';
 import type {ComponentType} from 'react';
+import {CardsTabBadge} from '../cards/CardsTabBadge';
+import {GearTabBadge} from '../gear/GearTabBadge';
 import type {Glyph} from '../generic/Icon';
 import type {PageRoutes, TabName} from '../routes';
 
@@ -18,7 +20,7 @@ interface Tab {
 export const TABS: readonly Tab[] = [
   {name: 'log', home: 'Log', icon: BookOpen},
   {name: 'trips', home: 'Trips', icon: Plane},
-  {name: 'gear', home: 'Gear', icon: Backpack},
-  {name: 'cards', home: 'Cards', icon: IdCard},
+  {name: 'gear', home: 'Gear', icon: Backpack, Badge: GearTabBadge},
+  {name: 'cards', home: 'Cards', icon: IdCard, Badge: CardsTabBadge},
   {name: 'more', home: 'More', icon: Ellipsis},
 ];

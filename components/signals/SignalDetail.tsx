@@ -1,13 +1,9 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SIGNALS} from '../../models/signals';
-import {IconButton} from '../generic/IconButton';
-import {Column, Row} from '../generic/Layout';
 import {Pager} from '../generic/Pager';
+import {PagerBar} from '../generic/PagerBar';
 import {Screen} from '../generic/Screen';
-import {Text} from '../generic/Text';
 import type {RouteProps} from '../routes';
 import {SignalPage} from './SignalPage';
 
@@ -20,34 +16,15 @@ export function SignalDetail({
     <Screen
       scrolls={false}
       footer={
-        <Row>
-          <IconButton
-            filled
-            icon={ChevronLeft}
-            label={t('actions.previous')}
-            disabled={index === 0}
-            onPress={() => setIndex(index - 1)}
-          />
-          <Column fill>
-            <Text
-              variant="label"
-              color="quiet"
-              align="center"
-              aria-live="polite">
-              {t('signals.position', {
-                position: index + 1,
-                total: SIGNALS.length,
-              })}
-            </Text>
-          </Column>
-          <IconButton
-            filled
-            icon={ChevronRight}
-            label={t('actions.next')}
-            disabled={index === SIGNALS.length - 1}
-            onPress={() => setIndex(index + 1)}
-          />
-        </Row>
+        <PagerBar
+          label={t('signals.position', {
+            position: index + 1,
+            total: SIGNALS.length,
+          })}
+          index={index}
+          total={SIGNALS.length}
+          onIndexChange={setIndex}
+        />
       }>
       <Pager
         keys={SIGNALS}

@@ -1,5 +1,7 @@
 import type {CalendarDate} from '../../models/calendar';
+import {demoCards} from './cards';
 import {demoDives} from './dives';
+import {demoGear} from './gear';
 import {demoProfile} from './profile';
 import type {DemoEdit} from './records';
 import {demoTrips} from './trips';
@@ -9,6 +11,8 @@ const PARTS: Array<(today: CalendarDate) => DemoEdit[]> = [
   demoProfile,
   demoDives,
   demoTrips,
+  demoGear,
+  demoCards,
 ];
 
 export function demoAccount(today: CalendarDate): DemoEdit[] {

@@ -1,4 +1,5 @@
-import {addDays, type CalendarDate} from '../calendar';
+import {addDays, addMonths, type CalendarDate} from '../calendar';
+import {pick} from '../collections';
 import {compareText} from '../text';
 import type {InsuranceData} from './insurance';
 import {type ExpiryState, expiryStateOn} from './validity';
@@ -56,7 +57,22 @@ export function policyToRenew<Policy extends Term>(
   );
 }
 
-function latestEndFirst(a: Term, b: Term): number {
+/** What a renewal starts from. It never reaches back into days that were not covered. */
+export function renewalOf(
+  policy: InsuranceData,
+  today: CalendarDate,
+): Partial<InsuranceData> {
+  return {
+    ...pick(policy, ['insurer', 'policyNumber', 'emergencyPhone']),
+    validFrom: policy.validTo < today ? today : dayAfter(policy),
+  };
+}
+
+export function lastDayOfYearFrom(validFrom: CalendarDate): CalendarDate {
+  return addDays(addMonths(validFrom, 12), -1);
+}
+
+export function latestEndFirst(a: Term, b: Term): number {
   return compareText(b.validTo, a.validTo);
 }
 

@@ -100,3 +100,13 @@ export function findKnownLevel(
     knownLevelsOf(agency).find(known => isSameName(known.level, level)) ?? null
   );
 }
+
+/** The names to offer for what is typed so far. None once it is one of them. */
+export function namesMatching(
+  names: readonly string[],
+  typed: string,
+): string[] {
+  return names.some(name => isSameName(name, typed))
+    ? []
+    : names.filter(name => fold(name).includes(fold(typed.trim())));
+}

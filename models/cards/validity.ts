@@ -1,6 +1,6 @@
 import {type CalendarDate, daysBetween} from '../calendar';
 
-export const EXPIRING_DAYS = 30;
+const EXPIRING_DAYS = 30;
 
 export type ExpiryState = 'valid' | 'expiring' | 'expired';
 

@@ -1,7 +1,7 @@
 import {addMonths, type CalendarDate, daysBetween} from '../calendar';
 import type {Gear, GearData} from './gear';
 
-export const DUE_SOON_DAYS = 30;
+const DUE_SOON_DAYS = 30;
 
 /** How far an item is from its next service. */
 export interface ServiceCountdown {
@@ -17,12 +17,19 @@ export type GearStatus = Gear & {service: ServiceCountdown};
 
 export type ServiceState = 'untracked' | 'ok' | 'soon' | 'due';
 
+export function serviceStart(
+  item: GearData,
+  lastServiceOn: CalendarDate | null,
+): CalendarDate | null {
+  return lastServiceOn ?? item.purchasedOn ?? item.addedOn;
+}
+
 export function serviceCountdown(
   item: GearData,
   lastServiceOn: CalendarDate | null,
   countDivesAfter: (date: CalendarDate) => number,
 ): ServiceCountdown {
-  const since = lastServiceOn ?? item.purchasedOn ?? item.addedOn;
+  const since = serviceStart(item, lastServiceOn);
   if (since === null || item.retired) {
     return {since, dueOn: null, divesLeft: null};
   }
@@ -51,4 +58,12 @@ export function serviceStateOn(
     return 'due';
   }
   return daysBetween(day, dueOn) <= DUE_SOON_DAYS ? 'soon' : 'ok';
+}
+
+export function countDue(
+  gear: readonly GearStatus[],
+  day: CalendarDate,
+): number {
+  return gear.filter(item => serviceStateOn(item.service, day) === 'due')
+    .length;
 }

@@ -1,3 +1,4 @@
+import {CARD_ASPECT} from '../../models/cards/wallet';
 import {type Block, type Field, GRID_COLUMNS} from './form';
 import {
   type Box,
@@ -22,7 +23,6 @@ export interface Strip extends Box {
 const GUTTER = 12;
 const RULE = 0.5;
 const PANEL_PADDING = {x: 8, y: 6};
-const CARD_ASPECT = 85.6 / 54;
 /** A card photographed upright fills only part of the picture, so gets more height. */
 const MAX_PHOTO_HEIGHT = 290;
 

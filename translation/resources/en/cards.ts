@@ -45,8 +45,7 @@ export const cards = {
     notStarted: 'Not started',
   },
   terms: {
-    valid: 'Until {{to}}',
-    expiring: 'Until {{to}}',
+    inForce: 'Until {{to}}',
     expired: 'Ended {{to}}',
     notStarted: 'Starts {{from}}',
   },
@@ -86,7 +85,8 @@ export const cards = {
     title_other: 'Your dive insurance ends in {{count}} days',
     body: '{{insurer}} covers you until {{date}}. Renew before your next dive.',
     allow: 'Remind me before it ends',
+    off: 'Notifications are off',
     denied:
-      'Notifications are off in this phone’s settings, so Leadline warns you only in the app.',
+      'Leadline warns you only in the app. To get reminders, allow them in your phone’s settings.',
   },
 } as const;
