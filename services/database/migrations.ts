@@ -4,6 +4,7 @@ import {queryRow} from './sql';
 /** Forward only: entry N takes a database from version N to N + 1. Never edit a released entry. */
 const MIGRATIONS: readonly string[][] = [
   [
+    'CREATE TABLE migrations (version INTEGER PRIMARY KEY)',
     `CREATE TABLE records (
       id TEXT NOT NULL PRIMARY KEY,
       type TEXT NOT NULL,
@@ -74,14 +75,23 @@ const MIGRATIONS: readonly string[][] = [
   ],
 ];
 
-export async function migrate(driver: SqlDriver): Promise<void> {
-  await driver.batch([
-    ['CREATE TABLE IF NOT EXISTS migrations (version INTEGER PRIMARY KEY)'],
-  ]);
+/** Only reads, so that a current database opens on a full disk too. */
+async function readVersion(driver: SqlDriver): Promise<number> {
+  const tables = await driver.query(
+    "SELECT name FROM sqlite_master WHERE name = 'migrations'",
+  );
+  if (tables.length === 0) {
+    return 0;
+  }
   const {version} = await queryRow<{version: number}>(
     driver,
-    'SELECT COALESCE(MAX(version), 0) AS version FROM migrations',
+    'SELECT MAX(version) AS version FROM migrations',
   );
+  return version;
+}
+
+export async function migrate(driver: SqlDriver): Promise<void> {
+  const version = await readVersion(driver);
   if (version > MIGRATIONS.length) {
     throw new Error(
       `The database is version ${version}, from a newer Leadline.`,

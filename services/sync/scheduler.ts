@@ -9,7 +9,7 @@ const AFTER_SAVE_MS = 2 * SECOND_MS;
 
 interface Options {
   db: Pick<Database, 'subscribe'>;
-  sync: SyncService;
+  sync: Pick<SyncService, 'syncNow' | 'subscribe'>;
   network: Network;
   watchForeground(listener: () => void): Unsubscribe;
 }
