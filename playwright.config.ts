@@ -1,9 +1,14 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 import {launchOptions, PHONE_OPTIONS} from './test/browser/support/chromium';
+
+/** All workers share one server process. */
+const MAX_WORKERS = 6;
 
 export default defineConfig({
   globalSetup: './test/browser/support/start-site.ts',
   fullyParallel: true,
+  workers: Math.min(availableParallelism(), MAX_WORKERS),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,

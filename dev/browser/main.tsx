@@ -43,6 +43,12 @@ async function showPhone(root: Root): Promise<void> {
     ...[...document.fonts].map(font => font.load()),
   ]);
   root.render(<App adapters={adapters} />);
+
+  // An installed app has all its code, so fetch the part that loads on first use before the
+  // browser can go offline. Builds leave it, as benchmarks time that first use.
+  if (import.meta.env.DEV) {
+    requestIdleCallback(() => import('../../services/paperwork/pdf'));
+  }
 }
 
 async function showWorkbench(root: Root): Promise<void> {

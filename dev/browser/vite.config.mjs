@@ -18,5 +18,9 @@ export default defineConfig(({mode}) => ({
     rolldownOptions: {resolve: {extensions}},
   },
   worker: {format: 'es'},
-  build: {chunkSizeWarningLimit: Infinity, reportCompressedSize: false},
+  build: {
+    chunkSizeWarningLimit: Infinity,
+    reportCompressedSize: false,
+    rolldownOptions: {checks: {bundlerTimings: false}},
+  },
 }));
