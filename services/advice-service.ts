@@ -4,6 +4,8 @@ import {
   type Question,
   TEACHING_FIELDS,
 } from '../models/advice/question';
+import type {SuitStep} from '../models/advice/steps';
+import {adviseSuit, WINDOW_C} from '../models/advice/suit';
 import {diveColumns} from './database/dive-index';
 import type {LocalData} from './database/local-data';
 
@@ -25,4 +27,20 @@ export async function readAdvice(
     readTeachingDives(data),
   ]);
   return advise({bodyWeightKg, ...question}, dives);
+}
+
+/** The suit alone. It needs just one dive of each kind near the temperature, so is quick in any logbook. */
+export async function readSuggestedStep(
+  {db}: LocalData,
+  waterTempC: number,
+): Promise<SuitStep> {
+  // Wider than the window, whose edge the rule draws after rounding.
+  const reachC = WINDOW_C + 0.2;
+  const kinds = await db.query<LoggedDive>(
+    `SELECT '' AS id, ${diveColumns(['waterTempC', 'suitType', 'suitThicknessMm', 'comfort'])}
+    FROM dives WHERE comfort IS NOT NULL AND water_temp_c BETWEEN ? AND ?
+    GROUP BY water_temp_c, suit_type, suit_thickness_mm, comfort`,
+    [waterTempC - reachC, waterTempC + reachC],
+  );
+  return adviseSuit(waterTempC, kinds).suggestedStep;
 }

@@ -1,10 +1,13 @@
+import {adviseLead} from '../models/advice/lead';
+import type {Question} from '../models/advice/question';
 import type {CalendarDate} from '../models/calendar';
 import {AL80} from '../models/dives/tanks';
+import type {Profile} from '../models/profile';
 import {compareText} from '../models/text';
-import type {DiverFacts, TripFacts} from '../models/trips/facts';
+import type {DiverFacts, TripAdvice, TripFacts} from '../models/trips/facts';
 import {splitTrips} from '../models/trips/timeline';
 import type {Trip} from '../models/trips/trip';
-import {readAdvice} from './advice-service';
+import {readAdvice, readSuggestedStep} from './advice-service';
 import type {Topic} from './database/database';
 import type {LocalData} from './database/local-data';
 import {GEAR_STATUS_TOPICS, readGearStatuses} from './gear-service';
@@ -40,6 +43,19 @@ async function readDiverFacts(data: LocalData): Promise<DiverFacts> {
   return {profile, certifications, policies, gear, career};
 }
 
+/** For the kit on which the calculator opens, so that both give the same lead. */
+function questionAt(waterTempC: number, {bodyWeightKg}: Profile): Question {
+  return {waterTempC, bodyWeightKg, waterType: 'salt', ...AL80};
+}
+
+async function readTripAdvice(
+  data: LocalData,
+  question: Question,
+): Promise<TripAdvice> {
+  const suggestedStep = await readSuggestedStep(data, question.waterTempC);
+  return {suggestedStep, ...adviseLead(question, suggestedStep, [])};
+}
+
 async function withTrip(
   data: LocalData,
   diver: DiverFacts,
@@ -48,12 +64,25 @@ async function withTrip(
   const {waterTempC} = trip;
   const [logged, advice] = await Promise.all([
     readTotals(data, divesOf(trip)),
-    // The kit on which the calculator opens, so that both give the same lead.
     waterTempC === null
       ? null
-      : readAdvice(data, {waterTempC, waterType: 'salt', ...AL80}),
+      : readTripAdvice(data, questionAt(waterTempC, diver.profile)),
   ]);
   return {...diver, trip, logged, advice};
+}
+
+/** The logged lead takes the whole logbook to find, so only the paperwork asks for it. */
+export async function withLoggedLead(
+  data: LocalData,
+  facts: TripFacts,
+): Promise<TripFacts> {
+  const {waterTempC} = facts.trip;
+  return waterTempC === null
+    ? facts
+    : {
+        ...facts,
+        advice: await readAdvice(data, questionAt(waterTempC, facts.profile)),
+      };
 }
 
 /** Null for a deleted trip. */

@@ -1,5 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {Trip} from '../../models/trips/trip';
 import {readTotals} from '../../services/logbook/logbook-service';
@@ -11,12 +11,12 @@ import {ListRow} from '../generic/ListRow';
 import {Text} from '../generic/Text';
 import {useAppNavigation} from '../routes';
 
-export function PastTripRow({trip}: {trip: Trip}): ReactElement {
+function PastTrip({trip}: {trip: Trip}): ReactElement {
   const format = useFormat();
   const navigation = useAppNavigation();
   const filter = divesOf(trip);
   const totals = useLiveQuery({
-    key: ['totals', filter],
+    key: ['tripTotals', filter],
     topics: ['dive'],
     read: account => readTotals(account, filter),
   });
@@ -43,3 +43,5 @@ export function PastTripRow({trip}: {trip: Trip}): ReactElement {
     />
   );
 }
+
+export const PastTripRow = memo(PastTrip);

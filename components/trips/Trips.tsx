@@ -68,6 +68,7 @@ export function Trips(): ReactElement {
         data={past}
         keyExtractor={trip => trip.id}
         renderItem={({item}) => <PastTripRow trip={item} />}
+        initialNumToRender={6}
         windowSize={5}
         contentContainerStyle={styles.content}
         ListHeaderComponent={

@@ -5,6 +5,7 @@ import {
   makePaperwork,
   type Paperwork,
 } from '../../services/paperwork/paperwork-service';
+import {withLoggedLead} from '../../services/trip-service';
 import {useAccount, useAdapters} from '../../store/hooks';
 
 /** Makes the PDF while the diver reads the warnings, and again if its facts change. */
@@ -12,12 +13,13 @@ export function usePaperwork(
   facts: TripFacts,
   language: Language,
 ): UseQueryResult<Paperwork> {
-  const {email, photos} = useAccount();
+  const account = useAccount();
+  const {email, photos} = account;
   const {files} = useAdapters();
   return useQuery({
     queryKey: ['paperwork', facts, language],
-    queryFn: () =>
-      makePaperwork(facts, {
+    queryFn: async () =>
+      makePaperwork(await withLoggedLead(account, facts), {
         language,
         email,
         readPhoto: id => photos.bytesOf(id),
