@@ -15,6 +15,8 @@ export interface Commit {
   topics: Topic[];
 }
 
+export const NO_COMMIT: Commit = {statements: [], topics: []};
+
 export interface Database extends Reader {
   /** Runs `prepare`, then its statements as one batch. No other write comes between the two. */
   write(prepare: () => Commit | Promise<Commit>): Promise<void>;

@@ -1,4 +1,5 @@
 import {v4 as randomId} from 'uuid';
+import {NO_COMMIT} from '../database/database';
 import type {PickedPhoto} from '../ports';
 import type {PhotoDownloads} from './photo-downloads';
 import {
@@ -59,7 +60,7 @@ export function createPhotoService(
           id,
         ]);
         if (saved.length > 0) {
-          return {statements: [], topics: []};
+          return NO_COMMIT;
         }
         await files.remove(pathOf(photos, id));
         return {

@@ -1,6 +1,6 @@
 import {highestStamp, lowerStamps} from '../../models/sync/merge';
 import {SYNC_LIMITS, type SyncRecord} from '../../models/sync/protocol';
-import type {Database} from '../database/database';
+import {type Database, NO_COMMIT} from '../database/database';
 import {parseRecordRow, type RecordRow} from '../database/record-rows';
 import {queryRow, type Reader} from '../database/sql';
 import type {Statement} from '../ports';
@@ -101,6 +101,9 @@ export async function takeOutgoing(
       readPage(db, range),
       readBookmark(db),
     ]);
+    if (page.entries.length === 0) {
+      return NO_COMMIT;
+    }
     const ceiling = Math.max(serverTime, bookmark.highestStamp + 1);
     const changes = page.changes.map(record => lowerStamps(record, ceiling));
     outgoing = {...page, changes};
