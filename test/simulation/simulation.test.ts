@@ -150,14 +150,16 @@ const RULES = [
 
 test.each(RULES)(
   'the simulation fails without $rule',
-  async ({rule, seed, failure, takeOut}) => {
+  async ({seed, failure, takeOut}) => {
     takeOut();
     let found = '';
-    let next = seed;
-    for (; next < seed + SEARCH_SEEDS && !failure.test(found); next += 1) {
+    for (
+      let next = seed;
+      next < seed + SEARCH_SEEDS && !failure.test(found);
+      next += 1
+    ) {
       found = (await simulator.play(next)).failure ?? '';
     }
-    process.stdout.write(`FOUND ${rule} ${next - 1} ${found.slice(0, 140)}\n`);
     expect(found).toMatch(failure);
   },
   SEARCH_TIMEOUT_MS,
