@@ -1,5 +1,5 @@
 import {v4 as uuid} from 'uuid';
-import {DAY_MS} from '../models/calendar';
+import {nextPassExpiry} from '../models/assistant/access';
 import type {AssistantPass, PassStore} from '../services/ports';
 
 export const PASS_STORE_MODES = ['succeed', 'cancel', 'fail'] as const;
@@ -7,8 +7,6 @@ export type PassStoreMode = (typeof PASS_STORE_MODES)[number];
 
 /** How the dev server's verifier knows a pass from this store. */
 export const LOCAL_TRANSACTION_PREFIX = 'local-';
-
-const PASS_MS = 30 * DAY_MS;
 
 interface Options {
   mode?: () => PassStoreMode;
@@ -37,14 +35,15 @@ export function createLocalPassStore({
         return null;
       }
       const boughtAt = now();
-      const startsAt = Math.max(
+      const latest = passes.at(-1);
+      const expiry = nextPassExpiry(
+        latest ? Date.parse(latest.expiresAt) : null,
         boughtAt,
-        ...passes.map(({expiresAt}) => Date.parse(expiresAt)),
       );
       const pass = {
         transactionId: LOCAL_TRANSACTION_PREFIX + uuid(),
         purchasedAt: new Date(boughtAt).toISOString(),
-        expiresAt: new Date(startsAt + PASS_MS).toISOString(),
+        expiresAt: new Date(expiry).toISOString(),
       };
       passes.push(pass);
       return pass;

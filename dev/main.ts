@@ -1,5 +1,7 @@
 import {once} from 'node:events';
 import path from 'node:path';
+import {createChatModel} from '../server/assistant/chat-model';
+import {readModelSettings} from '../server/settings';
 import {DEMO_EMAIL} from './addresses';
 import {seedDemo} from './demo/seed-demo';
 import {listenOnLoopback} from './loopback';
@@ -14,6 +16,7 @@ async function main(): Promise<void> {
   const api = await createDevApi({
     databaseUrl: await ensureDevDatabase(),
     photoDirectory: process.env.PHOTO_DIR || DEFAULT_PHOTO_DIR,
+    model: createChatModel(readModelSettings(process.env)),
     onCode: ({email, code}) =>
       console.log(`Sign-in code for ${email}: ${code}`),
   });

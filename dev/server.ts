@@ -6,18 +6,23 @@ import {HOUR_MS} from '../models/calendar';
 import type {Edit} from '../models/sync/edits';
 import {ensureAccount} from '../server/accounts/accounts';
 import {createApp} from '../server/app';
+import type {TravelModel} from '../server/assistant/ports';
 import type {ServerContext} from '../server/context';
 import {createPool} from '../server/database';
 import {answerErrors, ApiError, parseRequest} from '../server/errors';
 import {DEFAULT_LIMITS, type Limits, MIB} from '../server/limits';
 import {migrate} from '../server/migrate';
 import {storePhoto} from '../server/photos/photo-store';
+import {ageFreeDay} from './assistant/age-free-day';
+import {localPassVerifier} from './assistant/local-pass-verifier';
+import {standInModel} from './assistant/stand-in-model';
 import {createInbox, type Inbox, type InboxMail} from './inbox';
 import {seedAccount} from './seed';
 
 export interface DevApiOptions {
   databaseUrl: string;
   photoDirectory: string;
+  model?: TravelModel;
   onCode?: (mail: InboxMail) => void;
 }
 
@@ -62,13 +67,18 @@ function devRoutes(context: ServerContext, inbox: Inbox): Router {
       );
       response.json({accountId});
     })
+    .post('/age-free-day', json(), async (request, response) => {
+      await ageFreeDay(context, parseRequest(emailSchema, request.body?.email));
+      response.sendStatus(204);
+    })
     .use(answerErrors(context.logger));
 }
 
-/** The real API, with a local inbox in place of SMTP and a way to fill an account. */
+/** The real API, with stand-ins for SMTP, the model and the store, and a way to fill an account. */
 export async function createDevApi({
   databaseUrl,
   photoDirectory,
+  model = standInModel,
   onCode,
 }: DevApiOptions): Promise<DevApi> {
   const logger = pino({level: 'warn'});
@@ -78,6 +88,8 @@ export async function createDevApi({
   const context: ServerContext = {
     pool,
     mailer: inbox,
+    model,
+    passVerifier: localPassVerifier,
     photoDirectory,
     secret: 'a secret for development only',
     limits: DEV_LIMITS,

@@ -40,3 +40,9 @@ export function isStorable(text: string): boolean {
 export function compareText(a: string, b: string): number {
   return Number(a > b) - Number(a < b);
 }
+
+/** Cuts text to a length without leaving half an emoji. */
+export function clip(text: string, maxLength: number): string {
+  const cut = text.slice(0, maxLength);
+  return isStorable(cut) ? cut : cut.slice(0, -1);
+}

@@ -1,6 +1,7 @@
 import express, {type Express} from 'express';
 import helmet from 'helmet';
 import {accountRoutes} from './accounts/routes';
+import {assistantRoutes} from './assistant/routes';
 import {requireAccount} from './auth/require-account';
 import {authRoutes} from './auth/routes';
 import type {ServerContext} from './context';
@@ -26,6 +27,7 @@ export function createApp(context: ServerContext): Express {
   app.use(requireAccount(context));
   app.use(syncRoutes(context));
   app.use(photoRoutes(context));
+  app.use(assistantRoutes(context));
   app.use(accountRoutes(context));
 
   app.use(refuseUnknownRoute, answerErrors(context.logger));

@@ -1,3 +1,4 @@
+import {ASK_LIMITS} from '../models/assistant/ask';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../models/calendar';
 import {SYNC_LIMITS} from '../models/sync/protocol';
 
@@ -27,6 +28,9 @@ export const DEFAULT_LIMITS = {
   photoBytes: 10 * MIB,
   photoPixels: 25_000_000,
   accountPhotoBytes: 2048 * MIB,
+
+  questionsPerAccount: {count: 10, perMs: MINUTE_MS},
+  answerMs: ASK_LIMITS.answerMs,
 };
 export type Limits = typeof DEFAULT_LIMITS;
 

@@ -5,6 +5,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {pino} from 'pino';
 import {HOUR_MS, SECOND_MS} from '../models/calendar';
 import {createApp} from './app';
+import {createChatModel} from './assistant/chat-model';
 import type {ServerContext} from './context';
 import {createPool} from './database';
 import {DEFAULT_LIMITS} from './limits';
@@ -33,6 +34,7 @@ async function prepareContext(settings: Settings): Promise<ServerContext> {
   return {
     pool: createPool(settings.DATABASE_URL, logger),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    model: createChatModel(settings),
     photoDirectory: settings.PHOTO_DIR,
     secret: settings.TOKEN_SECRET,
     limits: DEFAULT_LIMITS,

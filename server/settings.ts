@@ -1,8 +1,29 @@
 import {z} from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
+const MIN_CONTEXT_TOKENS = 4096;
 
-const settingsSchema = z.object({
+const modelSettingsSchema = z
+  .object({
+    MODEL_URL: z
+      .url({
+        protocol: /^https?$/,
+        error: 'must be an http:// or https:// address',
+      })
+      .optional(),
+    MODEL_NAME: z.string().optional(),
+    MODEL_KEY: z.string().optional(),
+    MODEL_CONTEXT: z.coerce
+      .number('must be a number of tokens')
+      .min(MIN_CONTEXT_TOKENS, `must be ${MIN_CONTEXT_TOKENS} or more`)
+      .default(MIN_CONTEXT_TOKENS),
+  })
+  .refine(({MODEL_URL, MODEL_NAME}) => !MODEL_URL || MODEL_NAME, {
+    path: ['MODEL_NAME'],
+  });
+export type ModelSettings = z.output<typeof modelSettingsSchema>;
+
+const settingsSchema = modelSettingsSchema.safeExtend({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgresql://'),
@@ -34,11 +55,14 @@ const settingsSchema = z.object({
 export type Settings = z.output<typeof settingsSchema>;
 
 /** Throws one message that names every wrong setting and repeats no value. */
-export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+function read<Values>(
+  schema: z.ZodType<Values>,
+  environment: NodeJS.ProcessEnv,
+): Values {
   const given = Object.fromEntries(
     Object.entries(environment).filter(([, value]) => value),
   );
-  const result = settingsSchema.safeParse(given);
+  const result = schema.safeParse(given);
   if (result.success) {
     return result.data;
   }
@@ -47,4 +71,14 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     return `${name} ${name in given ? message : 'is not set'}.`;
   });
   throw new Error(problems.join('\n'));
+}
+
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  return read(settingsSchema, environment);
+}
+
+export function readModelSettings(
+  environment: NodeJS.ProcessEnv,
+): ModelSettings {
+  return read(modelSettingsSchema, environment);
 }

@@ -1,5 +1,6 @@
 import type {CalendarDate} from '../../models/calendar';
 import {demoCards} from './cards';
+import {demoChat} from './chat';
 import {demoDives} from './dives';
 import {demoGear} from './gear';
 import {demoProfile} from './profile';
@@ -11,6 +12,7 @@ const PARTS: Array<(today: CalendarDate) => DemoEdit[]> = [
   demoProfile,
   demoDives,
   demoTrips,
+  demoChat,
   demoGear,
   demoCards,
 ];

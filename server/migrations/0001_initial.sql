@@ -6,6 +6,7 @@ CREATE TABLE accounts (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   email text NOT NULL UNIQUE,
   created_at timestamptz NOT NULL,
+  assistant_first_use_at timestamptz,
   version bigint NOT NULL DEFAULT 0,
   anchor text,
   record_count integer NOT NULL DEFAULT 0
@@ -73,6 +74,15 @@ CREATE TABLE photo_files (
   bytes integer NOT NULL,
   PRIMARY KEY (account_id, id)
 );
+
+CREATE TABLE passes (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  transaction_id text NOT NULL UNIQUE,
+  purchased_at timestamptz NOT NULL,
+  expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON passes (account_id);
 
 -- The layout that rate-limiter-flexible expects.
 CREATE TABLE rate_counters (

@@ -25,6 +25,8 @@ function newAccount(email: string): FakeAccount {
     anchors: [],
     records: new Map(),
     photos: new Map(),
+    freeUntil: null,
+    passes: new Map(),
   };
 }
 

@@ -5,6 +5,7 @@ import {listenOnLoopback} from '../../dev/loopback';
 import {answerErrors, refuseUnknownRoute} from '../../server/errors';
 import {MIB} from '../../server/limits';
 import {createApiClient} from '../support/api-client';
+import {fakeAssistantRoutes} from './assistant-routes';
 import {fakeAuthRoutes} from './auth-routes';
 import {fakePhotoRoutes} from './photo-routes';
 import type {FakeState} from './state';
@@ -35,6 +36,7 @@ export async function startFakeApi({now = Date.now} = {}) {
     .use(fakeAuthRoutes(state))
     .use(fakeSyncRoutes(state))
     .use(fakePhotoRoutes())
+    .use(fakeAssistantRoutes(state))
     .use(refuseUnknownRoute, answerErrors(pino({level: 'silent'})));
   const {url, close} = await listenOnLoopback(app);
 

@@ -1,5 +1,6 @@
 import type {Response} from 'express';
 import type {Inbox} from '../../dev/inbox';
+import type {Pass} from '../../models/assistant/access';
 import type {CleanImage} from '../../server/photos/clean-image';
 import type {StoredRecord} from '../../server/sync/push-plan';
 
@@ -11,6 +12,9 @@ export interface FakeAccount {
   /** In version order. */
   records: Map<string, StoredRecord>;
   photos: Map<string, CleanImage>;
+  freeUntil: number | null;
+  /** By transaction id, oldest first. */
+  passes: Map<string, Pass>;
 }
 
 export interface FakeSignIn {

@@ -2,6 +2,8 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {pino} from 'pino';
+import {localPassVerifier} from '../../dev/assistant/local-pass-verifier';
+import {standInModel} from '../../dev/assistant/stand-in-model';
 import {createInbox} from '../../dev/inbox';
 import {listenOnLoopback} from '../../dev/loopback';
 import {createThrowawayDatabase} from '../../dev/postgres';
@@ -50,6 +52,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const context: ServerContext = {
     pool,
     mailer: inbox,
+    model: standInModel,
+    passVerifier: localPassVerifier,
     photoDirectory,
     secret: 'a secret for tests only',
     now: clock.now,
