@@ -56,6 +56,7 @@ export function Pager<Key extends string>({
           index={index}
           data={[...keys]}
           windowSize={3}
+          tabIndex={0}
           keyExtractor={key => key}
           getItemLayout={(_, page) => ({
             index: page,

@@ -16,7 +16,8 @@ const GLIDE_SECONDS = 0.1;
 interface Props {
   actions: ReadonlyArray<IconAction & {ground: 'action' | 'red'}>;
   enabled: boolean;
-  children: ReactNode;
+  /** Told when the row is out of place, so that the end of a swipe is not taken for a press. */
+  children: (isMoved: boolean) => ReactNode;
 }
 
 /** Slides left to uncover shortcuts to actions that also have a button elsewhere. */
@@ -81,7 +82,7 @@ export function SwipeRow({actions, enabled, children}: Props): ReactElement {
       <GestureDetector gesture={pan} touchAction="pan-y">
         <Animated.View
           style={[styles.front, {transform: [{translateX: shift}]}]}>
-          {children}
+          {children(isMoved)}
           {isMoved && (
             <Pressable
               aria-hidden

@@ -10,6 +10,8 @@ import {DiveRow} from '../generic/dive/DiveRow';
 import {SwipeRow} from '../generic/SwipeRow';
 import {useAppNavigation} from '../routes';
 
+const IGNORE_PRESS = {onPress: () => {}};
+
 interface Props {
   dive: DiveSummary;
   startsDay: boolean;
@@ -29,6 +31,14 @@ function Entry({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const toggle = (): void => onToggle(dive.id);
+  const behaviour =
+    isSelected === undefined
+      ? {onLongPress: toggle}
+      : {
+          onLongPress: toggle,
+          onPress: toggle,
+          choice: {role: 'checkbox', checked: isSelected} as const,
+        };
   return (
     <>
       {startsDay && <DayHeading date={dive.date} location={dive.location} />}
@@ -48,18 +58,11 @@ function Entry({
             onPress: () => onDelete([dive.id]),
           },
         ]}>
-        <View style={styles.margins}>
-          {isSelected === undefined ? (
-            <DiveRow dive={dive} onLongPress={toggle} />
-          ) : (
-            <DiveRow
-              dive={dive}
-              choice={{role: 'checkbox', checked: isSelected}}
-              onPress={toggle}
-              onLongPress={toggle}
-            />
-          )}
-        </View>
+        {isMoved => (
+          <View style={styles.margins}>
+            <DiveRow dive={dive} {...(isMoved ? IGNORE_PRESS : behaviour)} />
+          </View>
+        )}
       </SwipeRow>
     </>
   );
