@@ -62,7 +62,7 @@ export type TaskRoutes = {
   InsuranceForm: {insuranceId: string; renews?: boolean} | undefined;
   Counter: {cardId: string} | undefined;
 
-  /** `section` is unfolded and scrolled to. */
+  /** Only `section` starts unfolded. */
   Profile: {section: 'body' | 'paperwork' | 'experience'} | undefined;
 
   Import: undefined;

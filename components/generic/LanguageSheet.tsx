@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type Language, LANGUAGE_NAMES, LANGUAGES} from '../../models/language';
-import {useAppDispatch} from '../../store/hooks';
 import {chooseLanguage} from '../../store/settings-slice';
 import {ChoiceSheet} from './ChoiceSheet';
 import {useFormat} from './hooks/use-format';
+import {useSetting} from './hooks/use-setting';
 import type {Option} from './Segments';
 
 export const LANGUAGE_OPTIONS: ReadonlyArray<Option<Language>> = LANGUAGES.map(
@@ -13,14 +13,14 @@ export const LANGUAGE_OPTIONS: ReadonlyArray<Option<Language>> = LANGUAGES.map(
 
 export function LanguageSheet({onClose}: {onClose: () => void}): ReactElement {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
+  const apply = useSetting();
   const {language} = useFormat();
   return (
     <ChoiceSheet
       title={t('common.language')}
       options={LANGUAGE_OPTIONS}
       value={language}
-      onChange={chosen => dispatch(chooseLanguage(chosen))}
+      onChange={chosen => apply(chooseLanguage(chosen))}
       onClose={onClose}
     />
   );

@@ -9,7 +9,11 @@ const HERMESC = `node_modules/hermes-compiler/hermesc/${
 }-bin/hermesc`;
 
 /** Gives the paths of the modules that went in. */
-function bundle(entry: string, platform: Platform, file: string): string[] {
+export function bundle(
+  entry: string,
+  platform: Platform,
+  file: string,
+): string[] {
   reactNative(
     'bundle',
     `--entry-file=${entry}`,
@@ -26,12 +30,31 @@ function bundle(entry: string, platform: Platform, file: string): string[] {
   return modules;
 }
 
+export const LICENCES_FILE = 'assets/licences.json';
+
+/** The folder of each package that the modules come from, by its name. */
+export function packagesOf(modules: string[]): Map<string, string> {
+  return new Map(
+    modules.flatMap(path => {
+      const [folder, name] =
+        /^.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(path) ?? [];
+      return folder && name ? [[name, folder]] : [];
+    }),
+  );
+}
+
 export function checkReleaseBundle(platform: Platform, output: string): void {
   const file = join(output, `release.${platform}.js`);
+  const modules = bundle('index.js', platform, file);
+  const credited: Array<{name: string}> = JSON.parse(readText(LICENCES_FILE));
   assertNone(
-    bundle('index.js', platform, file).filter(path =>
-      /^(bench|dev|server|test)\//.test(path),
+    [...packagesOf(modules).keys()].filter(
+      name => !credited.some(entry => entry.name === name),
     ),
+    'Run `npm run licences` to credit',
+  );
+  assertNone(
+    modules.filter(path => /^(bench|dev|server|test)\//.test(path)),
     'These must not ship',
   );
   run(HERMESC, '-emit-binary', '-O', '-w', `-out=${file}.hbc`, file);

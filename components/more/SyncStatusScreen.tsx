@@ -1,0 +1,112 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {RecordType} from '../../models/sync/record-types';
+import type {RefusedRecord} from '../../services/sync/queue-status';
+import {useAccount, useAppSelector} from '../../store/hooks';
+import {Button} from '../generic/Button';
+import {useFormat} from '../generic/hooks/use-format';
+import {IconTile} from '../generic/IconTile';
+import {Column, Row} from '../generic/Layout';
+import {ListRow} from '../generic/ListRow';
+import {PageTitle} from '../generic/PageTitle';
+import {Screen} from '../generic/Screen';
+import {Section} from '../generic/Section';
+import {Text} from '../generic/Text';
+import {useAppNavigation} from '../routes';
+import {describeWaiting} from './unsynced';
+import {useSyncSummary} from './use-sync-summary';
+
+const REASONS = {
+  invalid_record: 'unreadable',
+  unknown_type: 'unreadable',
+  duplicate_id: 'unreadable',
+  invalid_field: 'invalidField',
+  record_too_large: 'tooLarge',
+  stamp_in_future: 'clock',
+  account_full: 'accountFull',
+} as const satisfies Record<RefusedRecord['code'], string>;
+
+function RefusedRow({
+  record: {type, id, code},
+}: {
+  record: RefusedRecord;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {navigate} = useAppNavigation();
+  const editors: Partial<Record<RecordType, () => void>> = {
+    dive: () => navigate('DiveEdit', {diveId: id}),
+    gear: () => navigate('GearForm', {gearId: id}),
+    certification: () => navigate('CertificationForm', {certificationId: id}),
+    insurance: () => navigate('InsuranceForm', {insuranceId: id}),
+    trip: () => navigate('TripForm', {tripId: id}),
+    profile: () => navigate('Profile'),
+  };
+  return (
+    <ListRow
+      leading={<IconTile icon={CloudAlert} tone="red" />}
+      title={t(`more.sync.counts.${type}`, {count: 1})}
+      // A newer server may have reasons that this release does not know.
+      subtitle={t(`more.sync.reasons.${REASONS[code] ?? 'unreadable'}`)}
+      onPress={editors[type]}
+    />
+  );
+}
+
+export function SyncStatusScreen(): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {sync} = useAccount();
+  const {isOnline, isSyncing, lastSyncedAt} = useAppSelector(
+    state => state.sync,
+  );
+  const {icon, tone, headline, queue} = useSyncSummary();
+  const waiting = queue ? describeWaiting(t, queue) : [];
+  return (
+    <Screen>
+      <PageTitle title={t('more.sync.title')} />
+      <Row gap="lg">
+        <IconTile icon={icon} tone={tone} size={64} />
+        <Column fill>
+          <Text variant="heading" aria-live="polite">
+            {headline}
+          </Text>
+          <Text variant="secondary" color="quiet">
+            {lastSyncedAt === null
+              ? t('more.sync.never')
+              : t('more.sync.last', {time: format.instant(lastSyncedAt)})}
+          </Text>
+        </Column>
+      </Row>
+      <Text color="quiet">{t('more.sync.explanation')}</Text>
+      <Button
+        icon={RefreshCw}
+        label={t('more.sync.now')}
+        busy={isSyncing}
+        disabled={!isOnline}
+        onPress={() => sync.syncNow()}
+      />
+      {queue && queue.refusedCount > 0 && (
+        <Section
+          title={t('more.sync.refusedCount', {count: queue.refusedCount})}>
+          {queue.refused.map(record => (
+            <RefusedRow key={record.id} record={record} />
+          ))}
+        </Section>
+      )}
+      {waiting.length > 0 && (
+        <Section title={t('more.sync.onlyHere')}>
+          {waiting.map(line => (
+            <ListRow
+              key={line}
+              leading={<IconTile icon={CloudUpload} />}
+              title={line}
+            />
+          ))}
+        </Section>
+      )}
+    </Screen>
+  );
+}
