@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v7 as timeOrderedId} from 'uuid';
 import type {PatchOf} from '../../models/sync/record-types';
@@ -49,6 +49,10 @@ export function Packing({route}: RouteProps<'Packing'>): ReactElement {
   const {tripId} = route.params;
   const {t} = useTranslation();
   const save = useSave();
+  const change = useCallback(
+    (update: PatchOf<'trip'>) => save([{type: 'trip', id: tripId, update}]),
+    [save, tripId],
+  );
   const trip = useRecord('trip', tripId);
   const gear = useLiveQuery({
     key: ['packingGear'],
@@ -60,8 +64,7 @@ export function Packing({route}: RouteProps<'Packing'>): ReactElement {
   }
 
   const {groups, packedCount, itemCount} = packingList(trip, gear);
-  const change = (update: PatchOf<'trip'>): Promise<boolean> =>
-    save([{type: 'trip', id: tripId, update}]);
+
   return (
     <Screen footer={<PackingProgress packed={packedCount} total={itemCount} />}>
       <PageTitle title={t('trips.packing.title')} subtitle={trip.destination} />

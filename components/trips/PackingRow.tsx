@@ -1,48 +1,50 @@
-import type {TFunction} from 'i18next';
+import isEqual from 'fast-deep-equal';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import House from 'lucide-react-native/icons/house';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {gearName} from '../../models/gear/inventory';
 import type {PatchOf} from '../../models/sync/record-types';
 import type {PackingItem} from '../../models/trips/packing';
 import {useAdapters} from '../../store/hooks';
 import {space} from '../../stylesheets/tokens';
 import {themedStyles} from '../../stylesheets/use-theme';
+import type {Formatter} from '../../translation/formatter';
 import {Badge} from '../generic/Badge';
 import {CheckMark} from '../generic/CheckMark';
 import {GearPictogram} from '../generic/GearPictogram';
+import {useFormat} from '../generic/hooks/use-format';
 import {IconButton} from '../generic/IconButton';
 import {Column, Row} from '../generic/Layout';
 import {Text} from '../generic/Text';
 import {Touchable} from '../generic/Touchable';
+import {describeGear} from './wording';
 
 interface Props {
   item: PackingItem;
   onChange: (patch: PatchOf<'trip'>) => void;
 }
 
-function nameOf(item: PackingItem, t: TFunction): string {
+function nameOf(item: PackingItem, format: Formatter): string {
   switch (item.kind) {
     case 'gear':
-      return t(`gear.categories.${item.gear.category}`);
+      return describeGear(item.gear, format);
     case 'standard':
-      return t(`trips.packing.items.${item.key}`);
+      return format.t(`trips.packing.items.${item.key}`);
     case 'own':
       return item.name;
   }
 }
 
-export function PackingRow({item, onChange}: Props): ReactElement {
+function ItemRow({item, onChange}: Props): ReactElement {
   const styles = useStyles();
-  const {t} = useTranslation();
+  const format = useFormat();
+  const {t} = format;
   const {haptics} = useAdapters();
   const {key, isPacked, isTaken} = item;
-  const name = nameOf(item, t);
-  const model = item.kind === 'gear' ? gearName(item.gear) : null;
+  const name = nameOf(item, format);
+  const model = item.kind === 'gear' ? format.gear(item.gear) : name;
 
   function tick(): void {
     haptics.tick();
@@ -61,7 +63,7 @@ export function PackingRow({item, onChange}: Props): ReactElement {
           style={!isTaken && styles.struck}>
           {name}
         </Text>
-        {model !== null && (
+        {model !== name && (
           <Text variant="secondary" color="quiet">
             {model}
           </Text>
@@ -105,7 +107,7 @@ export function PackingRow({item, onChange}: Props): ReactElement {
           icon={isTaken ? CircleMinus : Undo}
           color={isTaken ? 'fieldEdge' : 'action'}
           label={t(isTaken ? 'trips.packing.leave' : 'trips.packing.take', {
-            item: model ?? name,
+            item: model,
           })}
           onPress={() => onChange({notTaking: {[key]: isTaken}})}
         />
@@ -113,6 +115,9 @@ export function PackingRow({item, onChange}: Props): ReactElement {
     </Row>
   );
 }
+
+/** A tick rebuilds the whole list, and should redraw one row. */
+export const PackingRow = memo(ItemRow, isEqual);
 
 const useStyles = themedStyles(theme => ({
   row: {

@@ -8,7 +8,7 @@ import {TONES} from '../../stylesheets/themes';
 import {radius} from '../../stylesheets/tokens';
 import {useTheme} from '../../stylesheets/use-theme';
 import {Icon} from '../generic/Icon';
-import {Row} from '../generic/Layout';
+import {Column, Row} from '../generic/Layout';
 import {ListRow} from '../generic/ListRow';
 import {Text} from '../generic/Text';
 import {TONE_ICONS} from '../generic/tone-icons';
@@ -41,7 +41,7 @@ export function StatusRow({
   return (
     <ListRow
       title={title}
-      subtitle={reasons.join('\n')}
+      subtitle={reasons[0]}
       onPress={onPress}
       leading={
         <View style={[styles.disc, {backgroundColor: theme[ground]}]}>
@@ -57,8 +57,17 @@ export function StatusRow({
             <Icon glyph={ChevronRight} />
           </Row>
         )
-      }
-    />
+      }>
+      {reasons.length > 1 && (
+        <Column gap="xs">
+          {reasons.slice(1).map((reason, index) => (
+            <Text key={index} variant="secondary" color="quiet">
+              {reason}
+            </Text>
+          ))}
+        </Column>
+      )}
+    </ListRow>
   );
 }
 

@@ -1,10 +1,10 @@
 import type {CalendarDate} from '../../models/calendar';
 import type {Gear} from '../../models/gear/gear';
-import {gearName} from '../../models/gear/inventory';
 import type {TripFacts} from '../../models/trips/facts';
 import type {Finding} from '../../models/trips/findings';
 import type {TripStage} from '../../models/trips/timeline';
 import type {Trip} from '../../models/trips/trip';
+import {cardName} from '../../services/paperwork/gaps';
 import {type Formatter, joinFacts} from '../../translation/formatter';
 
 export function describeStage(now: TripStage, {t}: Formatter): string {
@@ -54,10 +54,11 @@ export function describeProgress(
     : t('dive.count', {count: logged.diveCount});
 }
 
-function describeGear(item: Gear, {t}: Formatter): string {
-  const category = t(`gear.categories.${item.category}`);
-  const name = gearName(item);
-  return name ? `${category} (${name})` : category;
+/** "Regulator" says more at a glance than its model, but "Other" says nothing. */
+export function describeGear(item: Gear, format: Formatter): string {
+  return item.category === 'other'
+    ? format.gear(item)
+    : format.t(`gear.categories.${item.category}`);
 }
 
 export function describeFinding(
@@ -68,7 +69,7 @@ export function describeFinding(
   const {t} = format;
   switch (finding.reason) {
     case 'certified':
-      return `${finding.card.agency} ${finding.card.level}`;
+      return cardName({type: 'certification', card: finding.card});
     case 'entryLevelOnly':
       return t('trips.findings.entryLevelOnly', {
         depth: format.quantity('depth', finding.plannedM),

@@ -75,8 +75,9 @@ export const demoTrips: Tour = async ({phone, page, t, button, shot}) => {
 
   await page.getByRole('button', {name: /4\/\d+/}).click();
   await page.getByRole('checkbox').first().click();
-  await button(
-    t('trips.packing.leave', {item: t('trips.packing.items.logbook')}),
-  ).click();
+  await page
+    .getByRole('button', {name: t('trips.packing.leave', {item: ''})})
+    .nth(3)
+    .click();
   await shot('packing');
 };

@@ -71,7 +71,7 @@ export const trips = {
     beyondLimit: 'Certified to {{limit}}, and you plan {{depth}}',
     cardExpires: '{{card}}: valid only until {{date}}',
     noPolicy: 'Add your dive insurance',
-    uncovered: 'No cover on {{date}}',
+    uncovered: 'First day without cover: {{date}}',
     insured: 'Covers the whole trip',
     serviceWasDue: '{{item}}: service was due {{date}}',
     serviceWillBeDue: '{{item}}: service is due {{date}}',
