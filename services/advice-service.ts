@@ -1,10 +1,11 @@
 import {type Advice, advise} from '../models/advice';
+import {adviseLead} from '../models/advice/lead';
 import {
   type LoggedDive,
   type Question,
   TEACHING_FIELDS,
 } from '../models/advice/question';
-import type {SuitStep} from '../models/advice/steps';
+import {stepOfSuit, type SuitStep} from '../models/advice/steps';
 import {adviseSuit, WINDOW_C} from '../models/advice/suit';
 import {diveColumns} from './database/dive-index';
 import type {LocalData} from './database/local-data';
@@ -43,4 +44,19 @@ export async function readSuggestedStep(
     [waterTempC - reachC, waterTempC + reachC],
   );
   return adviseSuit(waterTempC, kinds).suggestedStep;
+}
+
+/** The logged lead alone, from dives that SQLite has grouped by suit and lead. */
+export async function readLoggedLead(
+  {db}: LocalData,
+  step: SuitStep,
+): Promise<number | null> {
+  const kinds = await db.query<LoggedDive & {count: number}>(
+    `SELECT '' AS id, COUNT(*) AS count, ${diveColumns(['suitType', 'suitThicknessMm', 'leadKg', 'comfort'])}
+    FROM dives WHERE comfort = 'ok' GROUP BY suit_type, suit_thickness_mm, lead_kg`,
+  );
+  const dives = kinds
+    .filter(kind => stepOfSuit(kind) === step)
+    .flatMap(kind => Array<LoggedDive>(kind.count).fill(kind));
+  return adviseLead({}, step, dives).loggedLeadKg;
 }

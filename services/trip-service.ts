@@ -1,5 +1,4 @@
 import {adviseLead} from '../models/advice/lead';
-import type {Question} from '../models/advice/question';
 import type {CalendarDate} from '../models/calendar';
 import {AL80} from '../models/dives/tanks';
 import type {Profile} from '../models/profile';
@@ -7,7 +6,7 @@ import {compareText} from '../models/text';
 import type {DiverFacts, TripAdvice, TripFacts} from '../models/trips/facts';
 import {splitTrips} from '../models/trips/timeline';
 import type {Trip} from '../models/trips/trip';
-import {readAdvice, readSuggestedStep} from './advice-service';
+import {readLoggedLead, readSuggestedStep} from './advice-service';
 import type {Topic} from './database/database';
 import type {LocalData} from './database/local-data';
 import {GEAR_STATUS_TOPICS, readGearStatuses} from './gear-service';
@@ -44,16 +43,20 @@ async function readDiverFacts(data: LocalData): Promise<DiverFacts> {
 }
 
 /** For the kit on which the calculator opens, so that both give the same lead. */
-function questionAt(waterTempC: number, {bodyWeightKg}: Profile): Question {
-  return {waterTempC, bodyWeightKg, waterType: 'salt', ...AL80};
-}
-
 async function readTripAdvice(
   data: LocalData,
-  question: Question,
+  waterTempC: number,
+  {bodyWeightKg}: Profile,
 ): Promise<TripAdvice> {
-  const suggestedStep = await readSuggestedStep(data, question.waterTempC);
-  return {suggestedStep, ...adviseLead(question, suggestedStep, [])};
+  const suggestedStep = await readSuggestedStep(data, waterTempC);
+  return {
+    suggestedStep,
+    ...adviseLead(
+      {bodyWeightKg, waterType: 'salt', ...AL80},
+      suggestedStep,
+      [],
+    ),
+  };
 }
 
 async function withTrip(
@@ -66,23 +69,21 @@ async function withTrip(
     readTotals(data, divesOf(trip)),
     waterTempC === null
       ? null
-      : readTripAdvice(data, questionAt(waterTempC, diver.profile)),
+      : readTripAdvice(data, waterTempC, diver.profile),
   ]);
   return {...diver, trip, logged, advice};
 }
 
-/** The logged lead takes the whole logbook to find, so only the paperwork asks for it. */
+/** The logged lead takes a pass over the whole logbook, so only the paperwork asks for it. */
 export async function withLoggedLead(
   data: LocalData,
   facts: TripFacts,
 ): Promise<TripFacts> {
-  const {waterTempC} = facts.trip;
-  return waterTempC === null
-    ? facts
-    : {
-        ...facts,
-        advice: await readAdvice(data, questionAt(waterTempC, facts.profile)),
-      };
+  if (facts.advice === null) {
+    return facts;
+  }
+  const loggedLeadKg = await readLoggedLead(data, facts.advice.suggestedStep);
+  return {...facts, advice: {...facts.advice, loggedLeadKg}};
 }
 
 /** Null for a deleted trip. */

@@ -88,7 +88,7 @@ function offsetKg(dive: WeightedDive, bodyWeightKg: number): number {
 }
 
 export function adviseLead(
-  question: Question,
+  question: Omit<Question, 'waterTempC'>,
   step: SuitStep,
   dives: readonly LoggedDive[],
 ): LeadAdvice {
