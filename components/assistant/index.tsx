@@ -1,3 +1,6 @@
 import type {FeatureStack} from '../routes';
+import {AssistantScreen} from './AssistantScreen';
 
-export const assistantStack: FeatureStack = {};
+export const assistantStack: FeatureStack = {
+  tasks: {Assistant: AssistantScreen},
+};

@@ -1,0 +1,28 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native';
+import {radius, space} from '../../stylesheets/tokens';
+import {themedStyles, useTheme} from '../../stylesheets/use-theme';
+import {Row} from '../generic/Layout';
+import {Text} from '../generic/Text';
+
+export function Thinking(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Row role="status" aria-live="polite" style={useStyles().bubble}>
+      <ActivityIndicator aria-hidden color={useTheme().action} />
+      <Text color="quiet">{t('assistant.thinking')}</Text>
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(theme => ({
+  bubble: {
+    alignSelf: 'flex-start',
+    padding: space.md,
+    paddingRight: space.lg,
+    borderRadius: radius.sheet,
+    borderTopLeftRadius: radius.small,
+    backgroundColor: theme.panel,
+  },
+}));
