@@ -131,3 +131,23 @@ export function parseTypedNumber(text: string): number | null {
   const plain = text.trim().replace('−', '-').replace(',', '.');
   return /^[-+]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : null;
 }
+
+/** Advised lead as it can be put on a belt: whole pounds in imperial. */
+export function wearableLeadKg(kg: number, system: UnitSystem): number {
+  return system === 'imperial'
+    ? toMetric(roundTo(fromMetric(kg, 'lb'), 0), 'lb')
+    : kg;
+}
+
+/** The next whole unit up (+1) or down (−1), within the quantity's range. */
+export function stepValue(
+  quantity: Quantity,
+  stored: number,
+  by: 1 | -1,
+  system: UnitSystem,
+): number {
+  const shown = shownValue(quantity, stored, system);
+  const next = by === 1 ? Math.floor(shown) + 1 : Math.ceil(shown) - 1;
+  const {min, max} = shownRange(quantity, system);
+  return storedValue(quantity, Math.min(max, Math.max(min, next)), system);
+}

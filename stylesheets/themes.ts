@@ -9,6 +9,7 @@ const brand = {
   navy: '#06283D',
   black: '#000000',
   amberFill: '#F2A413',
+  sun: '#D9730D',
   scrim: 'rgba(3, 16, 26, 0.6)',
   shadow: 'rgba(3, 16, 26, 0.28)',
 };

@@ -9,13 +9,12 @@ import {gearName} from '../models/gear/inventory';
 import type {Language} from '../models/language';
 import {
   feetAndInches,
-  fromMetric,
   type Quantity,
-  roundTo,
   shownValue,
   type Unit,
   unitOf,
   type UnitSystem,
+  wearableLeadKg,
 } from '../models/units';
 import {i18n} from '.';
 
@@ -102,9 +101,7 @@ export class Formatter {
 
   /** Advised lead, which in imperial comes in whole pounds. */
   advisedLead(kg: number): string {
-    return this.units === 'imperial'
-      ? this.inUnit(roundTo(fromMetric(kg, 'lb'), 0), 'lb')
-      : this.quantity('lead', kg);
+    return this.quantity('lead', wearableLeadKg(kg, this.units));
   }
 
   /** Time under water: "48 min", "2 h 5 min", and from ten hours on "112 h". */

@@ -1,3 +1,6 @@
 import type {FeatureStack} from '../routes';
+import {CalculatorScreen} from './CalculatorScreen';
 
-export const calculatorStack: FeatureStack = {};
+export const calculatorStack: FeatureStack = {
+  pages: {Calculator: CalculatorScreen},
+};

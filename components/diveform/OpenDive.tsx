@@ -23,6 +23,7 @@ import {IconButton} from '../generic/IconButton';
 import {Column, Row} from '../generic/Layout';
 import {PhotoStrip} from '../generic/photos/PhotoStrip';
 import {Text} from '../generic/Text';
+import {AdviceOffer} from './AdviceOffer';
 import {OrdinalTile} from './OrdinalTile';
 import {carriedSummary} from './summaries';
 
@@ -101,9 +102,9 @@ export function OpenDive({
         <Disclosure
           title={carriedTitle}
           summary={carried}
-          initiallyOpen={ordinal === 1 && !carried}
+          initiallyOpen={ordinal === 1 && !values.suitType}
           hasError={CARRIED_FIELDS.some(name => errors[name])}>
-          <CarriedFields form={form} />
+          <CarriedFields form={form} advice={<AdviceOffer form={form} />} />
         </Disclosure>
         <Disclosure
           title={t('diveForm.extras')}

@@ -29,6 +29,8 @@ export interface ScreenProps {
   floating?: FloatingAction;
   /** False for a screen that brings its own list, and its own margins. */
   scrolls?: boolean;
+  /** The child that stays in view while the rest scrolls. */
+  stickyIndex?: number;
   scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
@@ -54,6 +56,7 @@ export function Screen({
   footer,
   floating,
   scrolls = true,
+  stickyIndex,
   scrollRef,
   children,
 }: ScreenProps): ReactElement {
@@ -70,6 +73,9 @@ export function Screen({
           {scrolls ? (
             <ScrollView
               ref={scrollRef}
+              stickyHeaderIndices={
+                stickyIndex === undefined ? undefined : [stickyIndex]
+              }
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[
                 styles.content,

@@ -7,12 +7,13 @@ import {readLogbookFigures} from '../../services/logbook/statistics-service';
 import type {Formatter} from '../../translation/formatter';
 import {Absent} from '../generic/Absent';
 import {type Bar, BarChart} from '../generic/BarChart';
+import {DeepFigure} from '../generic/DeepFigure';
 import {DeepPanel} from '../generic/DeepPanel';
 import {EmptyState} from '../generic/EmptyState';
 import {Facts} from '../generic/Facts';
 import {useFormat} from '../generic/hooks/use-format';
 import {useLiveQuery} from '../generic/hooks/use-live-query';
-import {Column, SideBySide} from '../generic/Layout';
+import {SideBySide} from '../generic/Layout';
 import {PageTitle} from '../generic/PageTitle';
 import {Screen} from '../generic/Screen';
 import {Section} from '../generic/Section';
@@ -40,19 +41,6 @@ function bandsOf(
     label: `${format.number(value)}–${format.inUnit(value + width, unitOf(quantity, format.units))}`,
     count,
   }));
-}
-
-function Total({label, value}: {label: string; value: string}): ReactElement {
-  return (
-    <Column>
-      <Text variant="label" color="white">
-        {label}
-      </Text>
-      <Text variant="figure" color="white" maxFontSizeMultiplier={1.2}>
-        {value}
-      </Text>
-    </Column>
-  );
 }
 
 export function FiguresScreen(): ReactElement {
@@ -108,11 +96,11 @@ export function FiguresScreen(): ReactElement {
       <PageTitle title={t('log.statistics.title')} />
       <DeepPanel>
         <SideBySide>
-          <Total
+          <DeepFigure
             label={t('log.statistics.dives')}
             value={format.number(career.diveCount)}
           />
-          <Total
+          <DeepFigure
             label={t('log.statistics.underWater')}
             value={format.totalTime(logged.bottomTimeMin)}
           />

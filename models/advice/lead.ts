@@ -39,7 +39,11 @@ export interface LeadAdvice {
   personalDiveCount: number;
 }
 
-type WeightedDive = LoggedDive & {leadKg: number; step: SuitStep};
+interface WeightedDive {
+  dive: LoggedDive;
+  leadKg: number;
+  step: SuitStep;
+}
 
 function termsFor(
   bodyWeightKg: number,
@@ -76,15 +80,18 @@ function weightedDives(dives: readonly LoggedDive[]): WeightedDive[] {
   return dives.flatMap(dive => {
     const step = stepOfSuit(dive);
     return step && isPresent(dive.leadKg)
-      ? {...dive, leadKg: dive.leadKg, step}
+      ? {dive, leadKg: dive.leadKg, step}
       : [];
   });
 }
 
 /** How much more lead the diver needed on a dive than the formula says. */
-function offsetKg(dive: WeightedDive, bodyWeightKg: number): number {
-  const neededKg = dive.leadKg + FEEL_CORRECTION_KG[dive.leadFeel ?? 'right'];
-  return neededKg - sumOf(termsFor(bodyWeightKg, dive.step, dive));
+function offsetKg(
+  {dive, leadKg, step}: WeightedDive,
+  bodyWeightKg: number,
+): number {
+  const neededKg = leadKg + FEEL_CORRECTION_KG[dive.leadFeel ?? 'right'];
+  return neededKg - sumOf(termsFor(bodyWeightKg, step, dive));
 }
 
 export function adviseLead(
@@ -94,7 +101,7 @@ export function adviseLead(
 ): LeadAdvice {
   const weighted = weightedDives(dives);
   const sameSuit = weighted.filter(dive => dive.step === step);
-  const comfortable = sameSuit.filter(dive => dive.comfort === 'ok');
+  const comfortable = sameSuit.filter(({dive}) => dive.comfort === 'ok');
   const logged = {
     leadStep: step,
     loggedLeadKg: median(comfortable.map(dive => dive.leadKg)),
@@ -125,4 +132,16 @@ export function adviseLead(
       offset === null ? null : toHalfKg(sumOf(leadTerms) + offset),
     personalDiveCount: recent.length,
   };
+}
+
+/** The figure from the log, when it says something that the other two do not. */
+export function distinctPersonalLead({
+  leadKg,
+  loggedLeadKg,
+  personalLeadKg,
+}: LeadAdvice): number | null {
+  return personalLeadKg === leadKg ||
+    (loggedLeadKg !== null && personalLeadKg === toHalfKg(loggedLeadKg))
+    ? null
+    : personalLeadKg;
 }

@@ -54,3 +54,14 @@ export const SUIT_OF_STEP: Record<SuitStep, Suit> = {
   semidry: {suitType: 'semidry', suitThicknessMm: 7},
   drysuit: {suitType: 'drysuit', suitThicknessMm: null},
 };
+
+/**
+ * How many steps warmer an owned wetsuit is than the advice; negative if thinner.
+ * Gear records only a thickness, so a 7 mm suit may well be a semidry.
+ */
+export function warmthToSpare(thicknessMm: number, step: SuitStep): number {
+  return (
+    warmthOf(stepOfThickness(thicknessMm)) -
+    warmthOf(step === 'semidry' ? '7' : step)
+  );
+}

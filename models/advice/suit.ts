@@ -6,6 +6,7 @@ import {shiftStep, stepOfSuit, type SuitStep, warmthOf} from './steps';
 
 /** Dives this close to the asked temperature shape the suggestion. */
 export const WINDOW_C = 2;
+const WINDOW_TENTHS = WINDOW_C * 10;
 const DRYSUIT_WATER_BELOW_C = 10;
 
 export type SuitReason =
@@ -37,7 +38,7 @@ export interface RatedDive {
 }
 
 /** Temperatures compare in whole tenths, so that 76 °F is 24.4 °C. */
-export function tenthsOf(celsius: number): number {
+function tenthsOf(celsius: number): number {
   return roundTo(celsius * 10, 0);
 }
 
@@ -69,6 +70,14 @@ export function ratedDives(dives: readonly LoggedDive[]): RatedDive[] {
     }
   }
   return rated;
+}
+
+export function divesInWindow(
+  waterTempC: number,
+  dives: readonly RatedDive[],
+): RatedDive[] {
+  const asked = tenthsOf(waterTempC);
+  return dives.filter(dive => Math.abs(dive.tenths - asked) <= WINDOW_TENTHS);
 }
 
 function thicker(a: SuitStep, b: SuitStep): SuitStep {
@@ -122,17 +131,16 @@ export function adviseSuit(
   dives: readonly LoggedDive[],
 ): SuitAdvice {
   const asked = tenthsOf(waterTempC);
-  const reach = tenthsOf(WINDOW_C);
   const rated = ratedDives(dives);
   const baseStep = baseStepAt(waterTempC);
   const {step, reason, cited} = adjust(
     baseStep,
-    rated.filter(dive => Math.abs(dive.tenths - asked) <= reach),
+    divesInWindow(waterTempC, rated),
   );
   const caution = rated.find(
     dive =>
       dive.comfort === 'cold' &&
-      dive.tenths > asked + reach &&
+      dive.tenths > asked + WINDOW_TENTHS &&
       warmthOf(dive.step) >= warmthOf(step),
   );
   return {

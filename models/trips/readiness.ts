@@ -1,4 +1,4 @@
-import {stepOfThickness, type SuitStep, warmthOf} from '../advice/steps';
+import {warmthToSpare} from '../advice/steps';
 import {addMonths} from '../calendar';
 import type {Certification} from '../cards/certification';
 import {firstUncoveredDay} from '../cards/cover';
@@ -115,14 +115,6 @@ function checkRentals({trip: {rentals}}: TripFacts): Finding[] {
     : [{level: 'green', reason: rentals.length > 0 ? 'sized' : 'noRentals'}];
 }
 
-/** Gear records only a thickness, so a 7 mm suit may well be a semidry. */
-function isThickEnough(thicknessMm: number, step: SuitStep): boolean {
-  return (
-    warmthOf(stepOfThickness(thicknessMm)) >=
-    warmthOf(step === 'semidry' ? '7' : step)
-  );
-}
-
 function checkComfort({advice, gear, trip}: TripFacts): Finding[] {
   if (advice === null) {
     return [];
@@ -134,7 +126,7 @@ function checkComfort({advice, gear, trip}: TripFacts): Finding[] {
   // A suit of unrecorded thickness may be the warm one.
   if (!isRented(trip, 'wetsuit') && suitsMm.every(isPresent)) {
     const takenMm = Math.max(0, ...suitsMm);
-    if (!isThickEnough(takenMm, step)) {
+    if (!(warmthToSpare(takenMm, step) >= 0)) {
       return suitsMm.length > 0
         ? [{level: 'amber', reason: 'suitTooThin', step, takenMm}]
         : [{level: 'amber', reason: 'noSuit', step}];

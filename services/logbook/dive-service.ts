@@ -38,7 +38,7 @@ export async function readDiveDetails(
 ): Promise<DiveDetails | null> {
   const [dive, [summary], photos] = await Promise.all([
     data.records.find('dive', id),
-    readDivePage(data, {id}),
+    readDivePage(data, {ids: [id]}),
     data.records.childrenOf('photo', [id]),
   ]);
   if (!dive || !summary) {

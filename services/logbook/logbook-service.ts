@@ -9,7 +9,8 @@ import {marks, queryRow} from '../database/sql';
 import type {Statement} from '../ports';
 
 export interface DiveFilter {
-  id?: string;
+  /** At most a page of them. */
+  ids?: readonly string[];
   search?: string;
   /** First and last date, both included. */
   from?: CalendarDate;
@@ -40,15 +41,15 @@ export type DiveSummary = Pick<Dive, (typeof SUMMARY_FIELDS)[number]> &
 export const PAGE_SIZE = 30;
 
 function conditionsOf(
-  {id, search = '', from, to, label}: DiveFilter,
+  {ids, search = '', from, to, label}: DiveFilter,
   before?: Place,
 ): Statement {
   const conditions = searchWords(search).map((word): Statement => [
     'instr(search_text, ?) > 0',
     [word],
   ]);
-  if (id) {
-    conditions.push(['dives.id = ?', [id]]);
+  if (ids) {
+    conditions.push([`dives.id IN (${marks(ids.length)})`, ids]);
   }
   if (from) {
     conditions.push(['date >= ?', [from]]);

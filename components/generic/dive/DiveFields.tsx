@@ -49,7 +49,10 @@ export function EssentialFields({
 }
 
 /** What carries over from one dive to the next. */
-export function CarriedFields({form}: DiveFormProps): ReactElement {
+export function CarriedFields({
+  form,
+  advice,
+}: DiveFormProps & {advice?: ReactElement}): ReactElement {
   const {t} = useTranslation();
   const field = useDiveField(form);
   return (
@@ -70,6 +73,7 @@ export function CarriedFields({form}: DiveFormProps): ReactElement {
           }))}
         />
       </SideBySide>
+      {advice}
       <SuitFields form={form} />
       <QuantityField {...field('leadKg')} quantity="lead" />
       <TankFields form={form} />

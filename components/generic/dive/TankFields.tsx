@@ -1,7 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {TANK_MATERIALS} from '../../../models/dives/dive';
+import {type Tank, TANK_MATERIALS} from '../../../models/dives/dive';
 import {
   presetOf,
   TANK_PRESETS,
@@ -9,18 +9,21 @@ import {
 } from '../../../models/dives/tanks';
 import {ChoiceField, Select} from '../form/ChoiceField';
 import {QuantityField} from '../form/NumberField';
+import type {Form} from '../form/use-schema-form';
 import {useFormat} from '../hooks/use-format';
 import {SideBySide} from '../Layout';
 import type {Option} from '../Segments';
-import {type DiveFormProps, useDiveField} from './dive-field';
 
 type Choice = TankPreset | 'other' | null;
 
 /** A preset, or a material and litres. */
-export function TankFields({form}: DiveFormProps): ReactElement {
+export function TankFields<Values extends Tank>(props: {
+  form: Form<Values>;
+}): ReactElement {
+  // The form library's types cannot narrow a form to some of its fields.
+  const form = props.form as unknown as Form<Tank>;
   const {t} = useTranslation();
   const format = useFormat();
-  const field = useDiveField(form);
   const [tankMaterial, tankLitres] = useWatch({
     control: form.control,
     name: ['tankMaterial', 'tankLitres'],
@@ -63,7 +66,8 @@ export function TankFields({form}: DiveFormProps): ReactElement {
       {isOther && (
         <SideBySide>
           <ChoiceField
-            {...field('tankMaterial')}
+            form={form}
+            name="tankMaterial"
             label={t('diveForm.material')}
             clearable
             options={TANK_MATERIALS.map(value => ({
@@ -71,7 +75,12 @@ export function TankFields({form}: DiveFormProps): ReactElement {
               label: t(`dive.tankMaterials.${value}`),
             }))}
           />
-          <QuantityField {...field('tankLitres')} quantity="tankVolume" />
+          <QuantityField
+            form={form}
+            name="tankLitres"
+            label={t('dive.fields.tankLitres')}
+            quantity="tankVolume"
+          />
         </SideBySide>
       )}
     </>

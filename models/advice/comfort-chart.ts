@@ -1,0 +1,52 @@
+import {isPresent} from '../collections';
+import type {Comfort} from '../dives/dive';
+import type {LoggedDive} from './question';
+import {stepOfSuit, SUIT_STEPS, type SuitStep} from './steps';
+import {divesInWindow, type RatedDive} from './suit';
+
+export interface ComfortPoint {
+  celsius: number;
+  step: SuitStep;
+  comfort: Comfort;
+}
+
+/** One point for each whole degree, suit and feeling, however many dives share it. */
+export function comfortPoints(dives: readonly RatedDive[]): ComfortPoint[] {
+  const points = new Map<string, ComfortPoint>();
+  for (const {tenths, step, comfort} of dives) {
+    const celsius = Math.round(tenths / 10);
+    points.set(`${celsius} ${step} ${comfort}`, {celsius, step, comfort});
+  }
+  return [...points.values()];
+}
+
+export type ComfortTally = {step: SuitStep} & Record<Comfort, number>;
+
+/** The chart's shaded window in figures: how each suit felt there. */
+export function tallyWindow(
+  waterTempC: number,
+  dives: readonly RatedDive[],
+): ComfortTally[] {
+  const nearby = divesInWindow(waterTempC, dives);
+  return SUIT_STEPS.flatMap(step => {
+    const tally = {step, cold: 0, ok: 0, warm: 0};
+    const inSuit = nearby.filter(dive => dive.step === step);
+    inSuit.forEach(dive => tally[dive.comfort]++);
+    return inSuit.length > 0 ? tally : [];
+  });
+}
+
+/** Dives that lack only a rating to teach the advice, nearest to a temperature first. */
+export function unratedDiveIds(
+  waterTempC: number,
+  dives: readonly LoggedDive[],
+): string[] {
+  return dives
+    .flatMap(dive =>
+      !dive.comfort && isPresent(dive.waterTempC) && stepOfSuit(dive)
+        ? {id: dive.id, distance: Math.abs(dive.waterTempC - waterTempC)}
+        : [],
+    )
+    .sort((a, b) => a.distance - b.distance)
+    .map(dive => dive.id);
+}
