@@ -6,7 +6,7 @@ import {queryRow, type Reader} from '../database/sql';
 import type {Statement} from '../ports';
 import {readBookmark, setBookmark} from './bookmark';
 
-export interface OutboxEntry {
+interface OutboxEntry {
   id: string;
   /** Each save gives a record a new revision, higher than any before it. */
   revision: number;

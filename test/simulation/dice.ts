@@ -1,7 +1,5 @@
 import {createHash} from 'node:crypto';
 
-export type Dice = ReturnType<typeof createDice>;
-
 /** Random choices that one seed always repeats. */
 export function createDice(seed: number) {
   let throws = 0;

@@ -7,9 +7,12 @@ const positive = z.coerce.number().int().positive();
 async function main(count: number, firstSeed: number) {
   const simulator = await startSimulator();
   const totals: Record<string, number> = {};
-  let failures = 0;
+  let [played, kept] = [0, 0];
+  // Ends after the current seed, so that the database is still dropped.
+  process.on('SIGINT', () => (count = 0));
   try {
-    for (let seed = firstSeed; seed < firstSeed + count; seed += 1) {
+    while (played < count) {
+      const seed = firstSeed + played;
       const {failure, events} = await simulator.play(seed);
       for (const {kind, detail} of events) {
         totals[kind] = (totals[kind] ?? 0) + 1;
@@ -17,17 +20,21 @@ async function main(count: number, firstSeed: number) {
           console.log(`${kind}: ${detail}`);
         }
       }
-      if (failure !== null) {
-        failures += 1;
+      played += 1;
+      if (failure === null) {
+        kept += 1;
+      } else {
         console.log(`Seed ${seed} failed. ${failure}`);
+      }
+      if (played % 100 === 0 || played >= count) {
+        console.log(`${kept} of ${played} seeds kept the promise.`);
       }
     }
   } finally {
     await simulator.close();
   }
   console.table(Object.fromEntries(Object.entries(totals).sort()));
-  console.log(`${count - failures} of ${count} seeds kept the promise.`);
-  process.exitCode = failures > 0 ? 1 : 0;
+  process.exitCode = kept < played ? 1 : 0;
 }
 
 const [seedCount, first = '1'] = process.argv.slice(2);

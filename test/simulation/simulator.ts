@@ -7,7 +7,7 @@ const STEPS_PER_SEED = 50;
 /** Two or three records, so that most downloads take several pages. */
 const PULL_PAGE_BYTES = 700;
 
-export interface Outcome {
+interface Outcome {
   /** Null if the promise held. */
   failure: string | null;
   events: World['events'];

@@ -9,7 +9,7 @@ import {
 import type {AddressInfo} from 'node:net';
 import {buffer} from 'node:stream/consumers';
 
-export interface Reply {
+interface Reply {
   status: number;
   headers?: OutgoingHttpHeaders;
   body: Buffer | string;
