@@ -1,11 +1,10 @@
-import {rm} from 'node:fs/promises';
 import type {PoolClient} from 'pg';
 import {lockAccount, saveUnderNewAnchor} from '../accounts/accounts';
 import type {ServerContext} from '../context';
 import {query, transaction} from '../database';
 import {ApiError} from '../errors';
 import {cleanImage} from './clean-image';
-import {photoPath, writeWhole} from './photo-folder';
+import {photoPath, removeWhole, writeWhole} from './photo-folder';
 
 export function photoNotFound(): ApiError {
   return new ApiError('not_found', 'This account has no such photo.');
@@ -73,21 +72,19 @@ export async function findPhoto(
   };
 }
 
-/** Erases the files of those records that have one. */
+/** Goes by the ids and not the rows, as a restore can leave a file without one. */
 export async function erasePhotos(
   db: PoolClient,
   directory: string,
   accountId: string,
-  recordIds: readonly string[],
+  ids: readonly string[],
 ): Promise<void> {
-  const photos = await query<{id: string}>(
+  await query(
     db,
-    'DELETE FROM photo_files WHERE account_id = $1 AND id = ANY($2) RETURNING id',
-    [accountId, recordIds],
+    'DELETE FROM photo_files WHERE account_id = $1 AND id = ANY($2)',
+    [accountId, ids],
   );
   await Promise.all(
-    photos.map(({id}) =>
-      rm(photoPath(directory, accountId, id), {force: true}),
-    ),
+    ids.map(id => removeWhole(photoPath(directory, accountId, id))),
   );
 }

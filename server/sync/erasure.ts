@@ -64,7 +64,7 @@ function erasePage(
       db,
       photoDirectory,
       accountId,
-      due.map(({record}) => record.id),
+      due.flatMap(({record}) => (record.type === 'photo' ? record.id : [])),
     );
     return due.length;
   });
