@@ -1,5 +1,10 @@
 import type {RequestHandler} from 'express';
-import type {Logger} from 'pino';
+import {destination, type Logger, pino} from 'pino';
+
+/** Writes JSON lines to standard output in batches, as one write per request is costly. */
+export function createLogger(): Logger {
+  return pino(destination({sync: false, minLength: 4096, periodicFlush: 200}));
+}
 
 /** Leaves out the error's other properties, where libraries keep the rows and requests that failed. */
 export function logFailure(logger: Logger, what: string, error: unknown): void {

@@ -13,8 +13,7 @@ const BEARER = /^Bearer (\S+)$/i;
 const FIND_BY_TOKEN = {
   name: 'account-by-token',
   text: `SELECT ${ACCOUNT_COLUMNS} FROM accounts WHERE id = (
-           SELECT account_id FROM access_tokens token JOIN sign_ins ON id = sign_in_id
-           WHERE digest = $1 AND token.expires_at > $2)`,
+           SELECT account_id FROM access_tokens WHERE digest = $1 AND expires_at > $2)`,
 };
 
 /** Refuses a request without a live access token, before its body is read. */

@@ -34,7 +34,8 @@ async function grant(
        INSERT INTO refresh_tokens (digest, sign_in_id, generation)
        VALUES ($5, $1, $3) ON CONFLICT DO NOTHING
      )
-     INSERT INTO access_tokens (digest, sign_in_id, expires_at) VALUES ($6, $1, $7)`,
+     INSERT INTO access_tokens (digest, sign_in_id, account_id, expires_at)
+     VALUES ($6, $1, $2, $7)`,
     [
       id,
       accountId,

@@ -38,6 +38,8 @@ CREATE INDEX ON refresh_tokens (sign_in_id);
 CREATE TABLE access_tokens (
   digest text PRIMARY KEY,
   sign_in_id uuid NOT NULL REFERENCES sign_ins ON DELETE CASCADE,
+  -- Repeats the sign-in's, which spares every request a join.
+  account_id uuid NOT NULL,
   expires_at timestamptz NOT NULL
 );
 CREATE INDEX ON access_tokens (sign_in_id);
@@ -55,10 +57,12 @@ CREATE TABLE records (
   written_at timestamptz NOT NULL,
   deleted boolean NOT NULL,
   erased boolean NOT NULL,
-  PRIMARY KEY (id, account_id)
+  PRIMARY KEY (account_id, id)
 );
-CREATE INDEX ON records (account_id, version);
-CREATE INDEX ON records (parent_id) WHERE parent_id IS NOT NULL;
+-- Every row meets the condition. It bars this index from lookups by id, for
+-- which the planner picks it when its statistics have not seen the account.
+CREATE INDEX ON records (account_id, version) WHERE version > 0;
+CREATE INDEX ON records (account_id, parent_id) WHERE parent_id IS NOT NULL;
 CREATE INDEX ON records (written_at) WHERE deleted;
 
 CREATE TABLE anchors (

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import {createQueue} from '../../models/queue';
 import {ApiError} from '../errors';
 
 export interface CleanImage {
@@ -6,7 +7,11 @@ export interface CleanImage {
   content: Buffer;
 }
 
-const JPEG_QUALITY = 85;
+/** Optimised coding would hold the whole picture in memory to save a few percent. */
+const JPEG_OPTIONS = {quality: 85, optimiseCoding: false};
+
+/** One picture at a time bounds memory, and leaves Node's threads free for files and compression. */
+const inTurn = createQueue();
 
 /** Keeps uploads away from every other decoder, and out of the cache, for the whole process. */
 export function restrictImageLibrary(): void {
@@ -48,7 +53,9 @@ export async function cleanImage(
       `A photo may have ${maxPixels} pixels at most.`,
     );
   }
-  const encoder =
-    format === 'jpeg' ? image.jpeg({quality: JPEG_QUALITY}) : image.png();
-  return {format, content: await encoder.toBuffer().catch(throwUnsupported)};
+  const encoder = format === 'jpeg' ? image.jpeg(JPEG_OPTIONS) : image.png();
+  const content = await inTurn(() => encoder.toBuffer()).catch(
+    throwUnsupported,
+  );
+  return {format, content};
 }

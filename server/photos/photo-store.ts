@@ -56,11 +56,10 @@ export async function findPhoto(
 ): Promise<{file: string; contentType: string}> {
   const [photo] = await query<{format: string}>(
     pool,
-    `SELECT format FROM photo_files file
-     JOIN records photo USING (account_id, id)
-     LEFT JOIN records parent ON parent.account_id = $1 AND parent.id = photo.parent_id
-     WHERE file.account_id = $1 AND file.id = $2
-       AND NOT photo.deleted AND parent.deleted IS NOT TRUE`,
+    `SELECT format FROM photo_files JOIN records photo USING (account_id, id)
+     WHERE account_id = $1 AND id = $2 AND NOT deleted AND (
+       SELECT deleted FROM records WHERE account_id = $1 AND id = photo.parent_id
+     ) IS NOT TRUE`,
     [accountId, id],
   );
   if (!photo) {

@@ -60,7 +60,7 @@ export async function writeRecords(
        json_array_elements($5), unnest($6::uuid[]), unnest($7::integer[]),
        unnest($8::uuid[]), unnest($9::boolean[])
      ) WITH ORDINALITY AS page (body, id, bytes, parent_id, deleted, place)
-     ON CONFLICT (id, account_id) DO UPDATE SET
+     ON CONFLICT (account_id, id) DO UPDATE SET
        version = excluded.version, written_at = $3, erased = $4, body = excluded.body,
        bytes = excluded.bytes, parent_id = excluded.parent_id, deleted = excluded.deleted`,
     [

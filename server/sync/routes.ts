@@ -1,13 +1,34 @@
+import {constants} from 'node:zlib';
 import compression from 'compression';
-import {json, Router} from 'express';
+import {raw, Router} from 'express';
+import {createQueue} from '../../models/queue';
 import {accountOf} from '../auth/require-account';
 import type {ServerContext} from '../context';
+import {ApiError} from '../errors';
 import {KIB} from '../limits';
 import {readExchange} from './request';
 import {sync, type SyncAnswer} from './sync';
 
 /** Room for the cursor, the anchor and the commas around a full page of records. */
 const ENVELOPE_BYTES = KIB;
+
+/** Shrinks a page of dives sevenfold. Higher levels gain little and take twice the time. */
+const FASTEST = {
+  chunkSize: 64 * KIB,
+  level: constants.Z_BEST_SPEED,
+  brotli: {params: {[constants.BROTLI_PARAM_QUALITY]: 1}},
+};
+
+/** Large pushes wait unparsed, which bounds the heap and leaves connections for everyone else. */
+const BULK = {aboveBytes: 32 * KIB, atOnce: 2};
+
+function parseJson(body: Buffer): unknown {
+  try {
+    return JSON.parse(body.toString());
+  } catch {
+    throw new ApiError('invalid_request', 'The body is not JSON.');
+  }
+}
 
 /** Records are stored as JSON text, and go out without being parsed. */
 function toJson(answer: SyncAnswer): string {
@@ -19,13 +40,23 @@ function toJson(answer: SyncAnswer): string {
 }
 
 export function syncRoutes(context: ServerContext): Router {
+  const {limits} = context;
+  const inTurn = createQueue(BULK.atOnce);
   return Router().post(
     '/sync',
-    json({limit: context.limits.pageBytes + ENVELOPE_BYTES}),
-    compression(),
+    raw({type: 'json', limit: limits.pageBytes + ENVELOPE_BYTES}),
+    compression(FASTEST),
     async (request, response) => {
-      const exchange = readExchange(request.body, context.limits);
-      const answer = await sync(context, accountOf(response), exchange);
+      const body: Buffer = request.body ?? Buffer.alloc(0);
+      const run = () =>
+        sync(
+          context,
+          accountOf(response),
+          readExchange(parseJson(body), limits),
+        );
+      const answer = await (body.length > BULK.aboveBytes
+        ? inTurn(run)
+        : run());
       response.type('json').send(toJson(answer));
     },
   );

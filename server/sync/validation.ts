@@ -1,3 +1,4 @@
+import {z} from 'zod';
 import {instant, recordId} from '../../models/fields';
 import {PROFILE_ID} from '../../models/profile';
 import {DELETED_AT, fromFields, isDeleted} from '../../models/sync/fields';
@@ -86,7 +87,8 @@ export function readChange(
   }
 
   const fields: Fields = {};
-  for (const [field, value] of Object.entries(data)) {
+  for (const field in data) {
+    const value = data[field] ?? null;
     if (RESERVED_FIELDS.has(field)) {
       continue;
     }
@@ -111,6 +113,15 @@ export function readChange(
   return {type, id, data: fields, at: stamps};
 }
 
+const compiledSchemas = new Map<RecordType, z.ZodType>();
+
+function compiledSchemaOf(type: RecordType): z.ZodType {
+  const schema =
+    compiledSchemas.get(type) ?? z.compile(definitionOf(type).schema);
+  compiledSchemas.set(type, schema);
+  return schema;
+}
+
 /** The first field that breaks its schema. A tombstone may lack even required ones. */
 export function invalidFieldOf(type: RecordType, data: Fields): string | null {
   if (
@@ -119,7 +130,7 @@ export function invalidFieldOf(type: RecordType, data: Fields): string | null {
   ) {
     return DELETED_AT;
   }
-  const {error} = definitionOf(type).schema.safeParse(fromFields(type, data));
+  const {error} = compiledSchemaOf(type).safeParse(fromFields(type, data));
   const issue = error?.issues.find(
     ({path}) =>
       !isDeleted({data}) || path.length > 1 || String(path[0]) in data,

@@ -325,6 +325,11 @@ describeEachApi(api => {
     });
   });
 
+  test('refuses a request that is cut off', async () => {
+    const {body} = await api.post('/sync', '{"protocol":1,', phone.token);
+    expect(body.error.code).toBe('invalid_request');
+  });
+
   test("lets no account read or change another's records", async () => {
     const stranger = await api.caller();
     const dive = wireDive();

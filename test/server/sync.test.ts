@@ -1,3 +1,4 @@
+import {findRecords} from '../../server/sync/record-table';
 import {
   edited,
   plainJpeg,
@@ -70,6 +71,29 @@ test('notices a restore that loses only an upload', async () => {
   await server.restore(dump);
 
   expect(await phone.sync()).toMatchObject({reset: true});
+});
+
+test('looks records up by key in an account that the statistics have not seen', async () => {
+  const {pool} = server.context;
+  await (await server.caller()).sync(wireDives(500));
+  await pool.query('ANALYZE records');
+  const {sync, accountId} = await server.caller();
+  const dives = wireDives(500);
+  await sync(dives);
+
+  const spy = {query: jest.fn(async _statement => ({rows: []}))};
+  await findRecords(
+    spy as never,
+    accountId,
+    dives.map(({id}) => id),
+  );
+  const [{text, values}] = spy.query.mock.calls[0];
+  const plan = JSON.stringify(
+    (await pool.query(`EXPLAIN ${text}`, values)).rows,
+  );
+
+  expect(plan).toContain('records_pkey');
+  expect(plan).not.toContain('Filter');
 });
 
 test('compresses a page', async () => {
