@@ -39,7 +39,7 @@ export const fullKit: Tour = async ({phone, page, t, button, shot}) => {
   const row = name => page.getByRole('button', {name});
   await phone.signInAsDemo();
   await phone.openTab(t('tabs.gear'));
-  await row('Cressi F1').waitFor();
+  await row('Apeks').waitFor();
   await shot('list');
 
   for (const [name, state] of [
