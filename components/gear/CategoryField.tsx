@@ -16,7 +16,6 @@ interface Props {
 
 /** A grid of the pictograms, which folds to one row once the diver has chosen. */
 export function CategoryField({form}: Props): ReactElement {
-  
   const {t} = useTranslation();
   const [isChanging, setChanging] = useState(false);
   const {value, onChange, labelling} = useField<GearCategory, GearFormValues>({
@@ -46,7 +45,13 @@ export function CategoryField({form}: Props): ReactElement {
   }
   return (
     <FieldFrame {...labelling}>
-      <GearCategoryGrid label={labelling.label} choice="radio" pictogramSize={72} chosen={[value]} onPress={choose} />
+      <GearCategoryGrid
+        label={labelling.label}
+        choice="radio"
+        pictogramSize={72}
+        chosen={[value]}
+        onPress={choose}
+      />
     </FieldFrame>
   );
 }

@@ -1,4 +1,3 @@
-import Archive from 'lucide-react-native/icons/archive';
 import Clock from 'lucide-react-native/icons/clock';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type {ReactElement} from 'react';
@@ -9,7 +8,6 @@ const LOOKS = {
   ok: {tone: 'green'},
   soon: {tone: 'amber', icon: Clock},
   due: {tone: 'red', icon: Wrench},
-  retired: {tone: 'neutral', icon: Archive},
 } as const;
 
 interface Props {

@@ -60,7 +60,7 @@ export function ServicePanel({
   const today = useToday();
   const {since, dueOn, divesLeft} = item.service;
   const {serviceIntervalMonths: months, serviceIntervalDives: dives} = item;
-  const state = item.retired ? 'retired' : serviceStateOn(item.service, today);
+  const state = serviceStateOn(item.service, today);
 
   return (
     <Panel gap="lg">
@@ -68,6 +68,11 @@ export function ServicePanel({
         <GearPictogram category={item.category} size={120} />
         <Column fill gap="sm">
           {state !== 'untracked' && <ServiceBadge state={state} />}
+          {item.retired && (
+            <Text variant="heading" color="quiet">
+              {t('gear.states.retired')}
+            </Text>
+          )}
           {since !== null && !item.retired && (
             <Column>
               <Text variant="subtitle">

@@ -19,7 +19,7 @@ function timeUntil(
 
 /** "5 months or 38 dives left", or why service is due. Null without an interval. */
 export function describeCountdown(
-  {dueOn = null, divesLeft = null}: Partial<ServiceCountdown>,
+  {dueOn, divesLeft}: ServiceCountdown,
   today: CalendarDate,
   format: Formatter,
 ): string | null {

@@ -27,9 +27,11 @@ export type Insurance = InsuranceData & {id: string};
 
 /** The first number in a line such as "+44 (0)20 7946 0000 (24 h)", as a phone dials it. */
 export function diallableNumber(line: string): string | null {
-  const [number] =
-    /\+?\d(?:[\s.)-]*\d|\/\d|\s*\(\d+\))+/.exec(
-      line.replace(/(\+\d+\s*)\(0\)/, '$1'),
-    ) ?? [];
-  return number?.replace(/[^\d+]/g, '') ?? null;
+  const runs = line
+    .replace(/(\+\d+\s*)\(0\)/, '$1')
+    .replace(/\((\d+)\)/g, '$1')
+    .replace(/[\s./-]/g, '')
+    .match(/\+?\d+/g);
+  // Anything shorter is an opening time or an extension, and anything longer is two numbers.
+  return runs?.find(run => /^\+?\d{6,15}$/.test(run)) ?? null;
 }

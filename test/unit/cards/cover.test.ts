@@ -3,8 +3,10 @@ import {addDays} from '../../../models/calendar';
 import {
   firstUncoveredDay,
   isContinued,
+  lastDayOfYearFrom,
   policyStateOn,
   policyToRenew,
+  renewalOf,
 } from '../../../models/cards/cover';
 
 const TODAY = '2027-01-07';
@@ -130,4 +132,31 @@ test.each([
 ])('the banner with %s', (_, terms, index) => {
   const policies = terms.map(term);
   expect(policyToRenew(policies, TODAY)).toBe(policies[index] ?? null);
+});
+
+test.each([
+  [20, 21],
+  [0, 1],
+  [-1, 0],
+  [-90, 0],
+])(
+  'the renewal of a policy that ends on day %i starts on day %i, without its photos',
+  (end, start) => {
+    const policy = {
+      insurer: 'Reef Cover',
+      frontPhotoId: 'old',
+      ...term([-400, end]),
+    };
+    expect(renewalOf(policy, TODAY)).toEqual({
+      insurer: 'Reef Cover',
+      validFrom: day(start),
+    });
+  },
+);
+
+test.each([
+  ['2027-01-01', '2027-12-31'],
+  ['2027-03-01', '2028-02-29'],
+])('a year of cover from %s ends on %s', (first, last) => {
+  expect(lastDayOfYearFrom(first)).toBe(last);
 });

@@ -1,4 +1,9 @@
-import {findKnownLevel, knownLevelsOf} from '../../../models/cards/levels';
+import {
+  findKnownLevel,
+  KNOWN_AGENCIES,
+  knownLevelsOf,
+  namesMatching,
+} from '../../../models/cards/levels';
 
 test.each([
   ['PADI', 'Open Water Diver', false, 18],
@@ -22,4 +27,13 @@ test('nothing is guessed for another agency or level', () => {
     'Nitrox',
     'Drysuit',
   ]);
+});
+
+test.each([
+  ['', KNOWN_AGENCIES],
+  ['di', ['PADI', 'SDI']],
+  ['ssi ', []],
+  ['Harbour', []],
+])('typing %j offers %j', (typed, names) => {
+  expect(namesMatching(KNOWN_AGENCIES, typed)).toEqual(names);
 });

@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import {addDays} from '../../../models/calendar';
-import {gearName, ownedWetsuits} from '../../../models/gear/inventory';
-import {readGearStatuses} from '../../../services/gear-service';
+import {
+  gearName,
+  groupGear,
+  ownedWetsuits,
+} from '../../../models/gear/inventory';
+import {
+  readGearHistory,
+  readGearStatuses,
+} from '../../../services/gear-service';
 import {creation, newDive, openTestData} from '../../support/local-data';
 
 async function dataWith(edits) {
@@ -48,6 +55,11 @@ test('gear comes by category and name, and owned wetsuits leave out retired ones
     ]),
   );
   expect(gear.map(gearName)).toEqual([null, 'élan 5', 'Old', 'Zephyr']);
+  expect(groupGear(gear).map(({key, data}) => [key, data.length])).toEqual([
+    ['regulator', 1],
+    ['wetsuit', 2],
+    ['retired', 1],
+  ]);
   expect(ownedWetsuits(gear).map(gearName)).toEqual(['élan 5', 'Zephyr']);
 });
 
@@ -69,6 +81,10 @@ test('reading only the newest dives gives the same countdowns as counting them a
         ]);
         for (const status of await readGearStatuses(data)) {
           const made = dates.filter(date => date > status.purchasedOn).length;
+          expect(await readGearHistory(data, status.id)).toMatchObject({
+            item: status,
+            divesSince: made,
+          });
           expect(status.service.divesLeft).toBe(
             Math.max(0, status.serviceIntervalDives - made),
           );

@@ -53,7 +53,7 @@ export const gear = {
     set: 'Set a service interval',
   },
   states: {
-    ok: 'Ready to dive',
+    ok: 'Not due yet',
     soon: 'Service soon',
     due: 'Service due',
     retired: 'Retired',
