@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {type FieldPath, type FieldValues, useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {FieldProblem} from '../../../models/fields';
@@ -30,6 +31,14 @@ export function useField<Value, Values extends FieldValues>(
   const {t} = useTranslation();
   const {field, fieldState} = useController({control: form.control, name});
   const value: Value | null = field.value ?? null;
+
+  // A rule between two fields, such as end after start, can be put right in the other one.
+  const breaksRule = fieldState.error?.type === 'custom';
+  useEffect(
+    () =>
+      breaksRule ? form.watch(() => form.trigger(name)).unsubscribe : undefined,
+    [breaksRule, form, name],
+  );
 
   function describeError(): string | undefined {
     if (!fieldState.error) {
