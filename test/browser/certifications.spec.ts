@@ -51,14 +51,14 @@ test('a known level fills in its flag and limit, and both stay editable', async 
 });
 
 test('a card cannot expire before it was issued', async ({phone}) => {
-  const {row, press, errorOf} = await startCard(phone);
+  const {row, press, choose, errorOf} = await startCard(phone);
   for (const [label, day] of [
     ['Issued:', '15'],
     ['Expires:', '14'],
   ]) {
     await row(label).click();
-    await press(String(new Date().getFullYear()));
-    await press('Jan');
+    await choose(String(new Date().getFullYear()));
+    await choose('Jan');
     await press(day);
   }
   await press('Save');
