@@ -28,7 +28,7 @@ export function Banner({
   const banner = (
     <Row
       gap="md"
-      role={tone === 'red' ? 'alert' : undefined}
+      role={tone === 'red' && !onPress ? 'alert' : undefined}
       style={[styles.banner, {backgroundColor: theme[ground]}]}>
       <Icon glyph={icon} color={ink} />
       <Text variant="label" color={ink} style={styles.message}>
