@@ -10,17 +10,15 @@ import type {SharedFile} from './ports';
 export interface ExportContents {
   dives: number;
   gear: number;
-  services: number;
 }
 
 export const EXPORT_TOPICS: readonly Topic[] = ['dive', 'gear', 'service'];
 
 export function readExportContents({db}: LocalData): Promise<ExportContents> {
-  const countOfType = '(SELECT COUNT(*) FROM live_records WHERE type = ?)';
   return queryRow(
     db,
-    `SELECT (SELECT COUNT(*) FROM dives) AS dives, ${countOfType} AS gear, ${countOfType} AS services`,
-    ['gear', 'service'],
+    `SELECT (SELECT COUNT(*) FROM dives) AS dives,
+      (SELECT COUNT(*) FROM live_records WHERE type = 'gear') AS gear`,
   );
 }
 
@@ -39,7 +37,7 @@ async function readAllDives({db, records}: LocalData): Promise<NumberedDive[]> {
   );
 }
 
-export function exportFileName(
+function exportFileName(
   content: 'dives' | 'gear',
   today: CalendarDate,
 ): string {

@@ -3,10 +3,10 @@ import type {DiveIdentity} from '../models/import/duplicates';
 import type {Job} from '../models/import/job';
 import {
   acceptedDives,
-  firstNumbered,
+  type NumberedDay,
   type Review,
 } from '../models/import/review';
-import {PRIOR_DIVE_COUNTS, PROFILE_ID} from '../models/profile';
+import {PRIOR_DIVE_COUNTS} from '../models/profile';
 import type {Edit} from '../models/sync/edits';
 import {diveColumns} from './database/dive-index';
 import type {LocalData} from './database/local-data';
@@ -88,12 +88,8 @@ export async function saveAccepted(
  */
 export async function suggestPriorDives(
   {db, records}: LocalData,
-  review: Review,
+  first: NumberedDay,
 ): Promise<number | null> {
-  const first = firstNumbered(review);
-  if (!first) {
-    return null;
-  }
   const [{priorDiveCount}, {earlier}] = await Promise.all([
     records.profile(),
     queryRow<{earlier: number}>(
@@ -107,13 +103,4 @@ export async function suggestPriorDives(
     ? earlier === 0 && count < priorDiveCount
     : count > 0 && count <= PRIOR_DIVE_COUNTS.max;
   return isOffered ? count : null;
-}
-
-export function savePriorDives(
-  {records}: LocalData,
-  priorDiveCount: number,
-): Promise<void> {
-  return records.save([
-    {type: 'profile', id: PROFILE_ID, update: {priorDiveCount}},
-  ]);
 }

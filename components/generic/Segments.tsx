@@ -31,12 +31,12 @@ export function Segments<Value>({
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map(option => {
+      {options.map((option, index) => {
         const isChosen = option.value === value;
         const ink = isChosen ? 'onAction' : 'text';
         return (
           <Touchable
-            key={option.label}
+            key={index}
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}

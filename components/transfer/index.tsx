@@ -1,3 +1,8 @@
 import type {FeatureStack} from '../routes';
+import {ExportScreen} from './ExportScreen';
+import {ImportScreen} from './ImportScreen';
 
-export const transferStack: FeatureStack = {};
+export const transferStack: FeatureStack = {
+  pages: {Export: ExportScreen},
+  tasks: {Import: ImportScreen},
+};

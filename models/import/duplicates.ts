@@ -16,9 +16,14 @@ function siteKey({site}: DiveIdentity): string {
   return site ? fold(site).replace(/\s+/g, ' ') : '';
 }
 
+/** Logs that insist on a time give midnight to every dive without one. */
+function isTimed({entryTime}: DiveIdentity): boolean {
+  return entryTime !== null && entryTime !== '00:00';
+}
+
 /** For two dives of one day whose sites do not tell them apart. */
 function isSameDive(a: DiveIdentity, b: DiveIdentity): boolean {
-  if (a.entryTime && b.entryTime) {
+  if (isTimed(a) && isTimed(b)) {
     return a.entryTime === b.entryTime;
   }
   return (

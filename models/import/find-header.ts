@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 import {type Header, readHeader} from './headers';
 import {isDate} from './values/dates';
 import {readNumber, unitNamed} from './values/numbers';
+import {NOT_RECORDED} from './words/value-words';
 import {wordsOf} from './words/vocabulary';
 
 /** Where a file's table starts, and how it is separated. */
@@ -92,7 +93,9 @@ function headersOf(titles: readonly string[], context?: 'sample'): Header[] {
 }
 
 function sampleHeadersIn(rowsBelow: readonly string[][]): Header[] {
-  const [, second = []] = rowsBelow.filter(row => filled(row).length > 0);
+  const [, second = []] = rowsBelow.filter(row =>
+    row.some(cell => !NOT_RECORDED.test(cell)),
+  );
   const headers = isWords(second) ? headersOf(second, 'sample') : [];
   const isSampleTable =
     headers.some(({matches}) => matches.sampleTime) &&

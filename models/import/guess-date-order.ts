@@ -1,5 +1,5 @@
 import type {UnitSystem} from '../units';
-import type {Guess} from './guess-units';
+import type {Guess} from './guess';
 import {type Table, valuesOf} from './table';
 import {
   DATE_ORDERS,
@@ -8,13 +8,18 @@ import {
   readDate,
 } from './values/dates';
 
+type DateCell = DateReadings & {cell: string};
+
+export interface DateMapping {
+  dateOrder: Guess<DateOrder>;
+  /** A cell that shows what the order changes, or null where it changes nothing. */
+  dateExample: DateCell | null;
+}
+
 const STARTS_WITH_YEAR = /^\d{4}/;
 
 /** The different cells of a date column that depend on the order. */
-export function orderedDates(
-  table: Table,
-  column: number,
-): Array<DateReadings & {cell: string}> {
+function orderedDates(table: Table, column: number): DateCell[] {
   return [...new Set(valuesOf(table, column, Infinity))]
     .filter(cell => !STARTS_WITH_YEAR.test(cell))
     .map(cell => ({cell, ...readDate(cell)}))
@@ -26,8 +31,10 @@ export function guessDateOrder(
   table: Table,
   column: number,
   setting: UnitSystem,
-): Guess<DateOrder> {
+): DateMapping {
   const dates = orderedDates(table, column);
+  const dateExample =
+    dates.find(({dmy, mdy}) => dmy && mdy) ?? dates[0] ?? null;
   const readable = (order: DateOrder): number =>
     dates.filter(date => date[order]).length;
   const years = (order: DateOrder): number =>
@@ -38,11 +45,12 @@ export function guessDateOrder(
 
   const stated = table.headers[column]?.dateOrder;
   if (stated && possible.includes(stated)) {
-    return {value: stated, isSure: true};
+    return {dateOrder: {value: stated, isSure: true}, dateExample};
   }
   const looksAmerican = dates.some(
     ({cell}) =>
-      cell.includes('/') && (setting === 'imperial' || /[ap]m$/i.test(cell)),
+      cell.includes('/') &&
+      (setting === 'imperial' || /^\d\/|[ap]m$/i.test(cell)),
   );
   const value = DATE_ORDERS.reduce<DateOrder>(
     (best, order) => (readable(order) > readable(best) ? order : best),
@@ -53,11 +61,8 @@ export function guessDateOrder(
     order =>
       order !== value && (order !== 'ymd' || years(order) < years(value)),
   );
-  return {
-    value,
-    // One slip such as 32/05/24 would be enough to put the year first.
-    isSure:
-      dates.length === 0 ||
-      (possible.includes(value) && rivals.length === 0 && value !== 'ymd'),
-  };
+  // Year first is always asked, as one slip such as 32/05/24 would seem to prove it.
+  const isProven =
+    possible.includes(value) && rivals.length === 0 && value !== 'ymd';
+  return {dateOrder: {value, isSure: isProven || !dateExample}, dateExample};
 }

@@ -136,6 +136,29 @@ function candidatesFor(
     .map(({column}) => column);
 }
 
+/** Dates are plain enough to need no header. A bare number could be anything. */
+function holdsOnlyDates({header, values}: Column): boolean {
+  return (
+    !header.terms.has('other') &&
+    values.length > 0 &&
+    values.every(cell => readNumber(cell) === null && isDate(cell))
+  );
+}
+
+function columnsFor(field: ImportField, columns: readonly Column[]): Column[] {
+  if (
+    field === 'exitTime' &&
+    columns.some(column => column.field === 'duration')
+  ) {
+    return [];
+  }
+  const candidates = [
+    ...candidatesFor(field, columns),
+    ...(field === 'date' ? columns.filter(holdsOnlyDates) : []),
+  ];
+  return JOINED_FIELDS.includes(field) ? candidates : candidates.slice(0, 1);
+}
+
 /** Each column's field, from its header and its values together. */
 export function guessFields(table: Table): Array<ImportField | null> {
   if (table.isBackup) {
@@ -147,13 +170,7 @@ export function guessFields(table: Table): Array<ImportField | null> {
     field: null,
   }));
   for (const field of Object.keys(HEADER_PATTERNS) as ImportField[]) {
-    const isNeeded =
-      field !== 'exitTime' ||
-      !columns.some(column => column.field === 'duration');
-    const candidates = isNeeded ? candidatesFor(field, columns) : [];
-    for (const column of JOINED_FIELDS.includes(field)
-      ? candidates
-      : candidates.slice(0, 1)) {
+    for (const column of columnsFor(field, columns)) {
       column.field = field;
     }
   }

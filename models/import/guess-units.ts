@@ -1,16 +1,11 @@
 import {isPresent, median} from '../collections';
 import type {UnitSystem} from '../units';
 import {type ImportField, isMeasured, MEASURED_FIELDS} from './fields';
+import type {Guess} from './guess';
 import type {Header} from './headers';
 import {TIME_UNITS, type TimeUnit, TOO_MANY_HOURS} from './values/durations';
 import {SMALLEST_CUBIC_FEET} from './values/kit';
 import {readMeasure, readNumber, systemOf} from './values/numbers';
-
-/** A choice that the reader made. When it is not sure, the diver is asked. */
-export interface Guess<Value> {
-  value: Value;
-  isSure: boolean;
-}
 
 export interface ColumnFacts {
   field: ImportField | null;
@@ -40,7 +35,7 @@ function typicalValue({field, values}: ColumnFacts): number | null {
       .map(cell =>
         isMeasured(field)
           ? readMeasure(cell, MEASURED_FIELDS[field])?.value
-          : Number(/\d+/.exec(cell)?.[0]),
+          : readNumber(cell),
       )
       .filter((value): value is number => Boolean(value))
       .map(Math.abs),
@@ -122,7 +117,7 @@ export function guessTimeUnit({
   values,
 }: ColumnFacts): Guess<TimeUnit> {
   const numbers = values
-    .map(readNumber)
+    .map(cell => readNumber(cell.replace(/\s(?=\d{3}$)/, '')))
     .filter((value): value is number => Boolean(value));
   const typical = median(numbers) ?? 0;
   const bySize = UNITS_BY_SIZE.find(([under]) => typical < under)?.[1] ?? {

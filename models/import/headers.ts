@@ -27,10 +27,12 @@ type Term = Concept | 'second' | 'unknown';
 const MAX_HEADER_LENGTH = 100;
 const LOOSE_RANK = 100;
 
-/** Fields whose headers may hold words that no table knows. */
-const LOOSE_FIELDS: readonly ImportField[] = [
+/** One of these, or any two concepts, may stand beside words that no table knows. */
+const TELLING_TERMS: readonly Term[] = [
   'date',
-  'maxDepth',
+  'clock',
+  'depth',
+  'duration',
   'site',
   'buddy',
   'notes',
@@ -56,6 +58,7 @@ const SPELLINGS: Array<[RegExp, string]> = [
   ...DATE_FORMATS.map(([, format]): [RegExp, string] => [format, ' ']),
   [/\bh+:mm?(in)?(:ss?)?/i, ' hours '],
   [/\bm+(in)?:s+(e[ck])?/i, ' minutes '],
+  [/\b(12|24) ?-?h[a-z]*/i, ' '],
   [/[#№]/g, ' number '],
   [/[Øø⌀](?![a-z])/g, ' average '],
   [/(\bf)?o[2₂]/gi, ' oxygen '],
@@ -140,9 +143,7 @@ function matchesOf(terms: ReadonlySet<Term>): Header['matches'] {
     const isLoose =
       extra.join() === 'unknown' &&
       !needsValues &&
-      (LOOSE_FIELDS.includes(field) ||
-        wanted.length > 1 ||
-        wanted[0] === 'duration');
+      (wanted.length > 1 || wanted.some(term => TELLING_TERMS.includes(term)));
     const match = isLoose
       ? {rank: LOOSE_RANK + rank, needsValues: true}
       : {rank, needsValues};

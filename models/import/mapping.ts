@@ -6,13 +6,13 @@ import {
   JOINED_FIELDS,
   MEASURED_FIELDS,
 } from './fields';
-import {guessDateOrder} from './guess-date-order';
+import type {Guess} from './guess';
+import {type DateMapping, guessDateOrder} from './guess-date-order';
 import {guessFields} from './guess-fields';
-import {type Guess, guessSystem, guessTimeUnit} from './guess-units';
+import {guessSystem, guessTimeUnit} from './guess-units';
 import {type Table, valuesOf} from './table';
-import type {DateOrder} from './values/dates';
 import type {TimeUnit} from './values/durations';
-import {systemOf} from './values/numbers';
+import {readNumber, systemOf} from './values/numbers';
 
 export interface ColumnMapping {
   /** Null for a column that is not imported. */
@@ -25,9 +25,8 @@ export interface ColumnMapping {
 }
 
 /** How a table is read. It starts as a guess, and the diver can change all of it. */
-export interface Mapping {
+export interface Mapping extends DateMapping {
   columns: ColumnMapping[];
-  dateOrder: Guess<DateOrder>;
 }
 
 export type Question = 'dateOrder' | `${ImportField}Unit`;
@@ -36,16 +35,16 @@ export function columnOf({columns}: Mapping, field: ImportField): number {
   return columns.findIndex(column => column.field === field);
 }
 
-function mappingFor(
+function withUnits(
   table: Table,
   fields: ReadonlyArray<ImportField | null>,
   setting: UnitSystem,
-): Mapping {
+): ColumnMapping[] {
   const facts = table.headers.map((header, index) => {
     const field = fields[index] ?? null;
     return {field, header, values: field ? valuesOf(table, index) : []};
   });
-  const columns = facts.map((column): ColumnMapping => {
+  return facts.map((column): ColumnMapping => {
     const {field, header, values} = column;
     if (isTimeSpan(field)) {
       return {field, timeUnit: guessTimeUnit(column)};
@@ -53,7 +52,7 @@ function mappingFor(
     const hasSystem = isMeasured(field)
       ? !fields.includes('unitSystem') ||
         systemOf(MEASURED_FIELDS[field], header.units)
-      : field === 'tank' && values.some(cell => /\d/.test(cell));
+      : field === 'tank' && values.some(readNumber);
     return {
       field,
       system: hasSystem ? guessSystem(column, facts, setting) : undefined,
@@ -63,14 +62,14 @@ function mappingFor(
           Math.max(values.length, 2),
     };
   });
-  return {
-    columns,
-    dateOrder: guessDateOrder(table, fields.indexOf('date'), setting),
-  };
 }
 
 export function guessMapping(table: Table, setting: UnitSystem): Mapping {
-  return mappingFor(table, guessFields(table), setting);
+  const fields = guessFields(table);
+  return {
+    columns: withUnits(table, fields, setting),
+    ...guessDateOrder(table, fields.indexOf('date'), setting),
+  };
 }
 
 /** Gives columns another field, which its former column loses. The diver's other choices stay. */
@@ -88,18 +87,17 @@ export function withField(
     }
     return isExclusive && field === change.field ? null : field;
   });
-  const fresh = mappingFor(table, fields, setting);
+  const date = fields.indexOf('date');
   return {
-    columns: fresh.columns.map((column, index) => {
+    ...(date === columnOf(mapping, 'date')
+      ? mapping
+      : guessDateOrder(table, date, setting)),
+    columns: withUnits(table, fields, setting).map((column, index) => {
       const former = mapping.columns[index];
       return former?.field === column.field && !former.system === !column.system
         ? former
         : column;
     }),
-    dateOrder:
-      columnOf(fresh, 'date') === columnOf(mapping, 'date')
-        ? mapping.dateOrder
-        : fresh.dateOrder,
   };
 }
 

@@ -57,15 +57,18 @@ function textsOf(cells: RowCells, field: ImportField): string[] {
   return cells.texts(field).map(({text}) => text);
 }
 
+/** "Dahab" and "Egypt" are joined, while "Dahab, Egypt" and "Egypt" need not be. */
+function joinPlaces(a: string, b: string): string {
+  const [shorter, longer] = a.length < b.length ? [a, b] : [b, a];
+  return !shorter || fold(longer).includes(fold(shorter))
+    ? longer
+    : `${a}, ${b}`;
+}
+
 function readPlace(cells: RowCells): Pick<ReadDive, 'site' | 'location'> {
-  const [first = '', ...others] = textsOf(cells, 'location');
   const location = cells.limited(
     'location',
-    others.reduce(
-      (whole, part) =>
-        fold(whole).includes(fold(part)) ? whole : `${whole}, ${part}`,
-      first,
-    ),
+    textsOf(cells, 'location').reduce(joinPlaces, ''),
   );
   const site = cells.limited('site', textsOf(cells, 'site').join());
   return {site: site ?? (cells.isLiteral ? null : location), location};

@@ -2,7 +2,7 @@ import type {CalendarDate} from '../calendar';
 import type {UnitSystem} from '../units';
 import type {Candidate} from './candidate';
 import {type DiveIdentity, markDuplicates} from './duplicates';
-import {inSlices, type Job} from './job';
+import {finish, inSlices, type Job} from './job';
 import {columnOf, guessMapping, type Mapping} from './mapping';
 import {rowReader} from './read-row';
 import {FileRefusal, MAX_DIVES} from './refusal';
@@ -66,4 +66,24 @@ export function* readDives(
     candidates: yield* markDuplicates(candidates, logbook, table.isBackup),
     leftOut: table.otherActivities + rows.length - candidates.length,
   };
+}
+
+/** Over two hours of samples at one a second. */
+const PREVIEW_ROWS = 8000;
+
+/** The first dive alone, quick enough to follow each change of the mapping. */
+export function previewDive(
+  {table, mapping}: OpenFile,
+  today: CalendarDate,
+): Candidate | null {
+  const readRow = rowReader(table, mapping, today);
+  for (const row of finish(
+    groupSamples(table.rows.slice(0, PREVIEW_ROWS), mapping),
+  )) {
+    const candidate = readRow(row);
+    if (candidate) {
+      return candidate;
+    }
+  }
+  return null;
 }

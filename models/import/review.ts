@@ -1,3 +1,4 @@
+import type {CalendarDate} from '../calendar';
 import {isPresent} from '../collections';
 import {diveSchema} from '../dives/dive';
 import {compareText} from '../text';
@@ -110,11 +111,14 @@ export function tallyOf({rows, leftOut}: Review): Tally {
   };
 }
 
+export interface NumberedDay {
+  number: number;
+  date: CalendarDate;
+}
+
 /** The dated dive with the file's lowest number. */
-export function firstNumbered({
-  rows,
-}: Review): {number: number; date: string} | null {
-  let first: {number: number; date: string} | null = null;
+export function firstNumbered({rows}: Review): NumberedDay | null {
+  let first: NumberedDay | null = null;
   for (const {number, dive} of rows) {
     if (number && dive.date && number < (first?.number ?? Infinity)) {
       first = {number, date: dive.date};

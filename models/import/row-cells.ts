@@ -16,7 +16,6 @@ import {unitSystemWord} from './words/value-words';
 export type MappedColumn = ColumnMapping & {index: number; header: Header};
 export type ColumnsByField = ReadonlyMap<ImportField | null, MappedColumn[]>;
 
-const BROKEN_LETTER = '\ufffd';
 const UNUSUAL = /[^ -~]/;
 const CONTROL_CHARACTER = /[^\t\n -~\u00a0-\uffff]/g;
 
@@ -33,6 +32,11 @@ export function columnsByField(
     })),
     column => column.field,
   );
+}
+
+/** Bytes that are not UTF-8 arrive as replacement characters. */
+export function hasBrokenLetters(text: string): boolean {
+  return text.includes('\ufffd');
 }
 
 function tidy(cell: string, keepsLines: boolean): string {
@@ -79,7 +83,7 @@ export class RowCells {
     this.problems.push({
       field,
       cell,
-      kind: cell.includes(BROKEN_LETTER) ? 'brokenLetters' : kind,
+      kind: hasBrokenLetters(cell) ? 'brokenLetters' : kind,
     });
     return null;
   }
@@ -90,7 +94,7 @@ export class RowCells {
     for (const {index, header} of this.columns.get(field) ?? []) {
       const cell = unescapeFormula(this.cells[index] ?? '');
       const text = this.isLiteral ? cell : tidy(cell, field === 'notes');
-      if (text.includes(BROKEN_LETTER) ? !this.isLiteral : !isStorable(text)) {
+      if (!isStorable(text) || (hasBrokenLetters(text) && !this.isLiteral)) {
         this.flag(field, 'brokenLetters', text);
       }
       if (text) {

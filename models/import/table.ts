@@ -35,13 +35,13 @@ function whyNoTable(text: string): RefusalReason {
 }
 
 function repeats(headers: readonly Header[]): (row: Row) => boolean {
-  const titles = headers
-    .slice(0, COMPARED_TITLES)
-    .map(({title}) => title.toLowerCase());
-  const isNamed = titles.some(Boolean);
+  const plain = (text = ''): string => text.toLowerCase().replace(/\s+/g, ' ');
+  const titles = [...headers.map(({title}) => plain(title)).entries()]
+    .filter(([, title]) => title)
+    .slice(0, COMPARED_TITLES);
   return ({cells}) =>
-    isNamed &&
-    titles.every((title, index) => cells[index]?.toLowerCase() === title);
+    titles.length > 0 &&
+    titles.every(([index, title]) => plain(cells[index]) === title);
 }
 
 /** Picks the rows under the header. Samples move to columns of their own, beside their summary's. */

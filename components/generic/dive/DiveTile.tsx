@@ -15,7 +15,9 @@ const FULL = {depthM: 35, minutes: 70};
 export function DiveTile({
   dive,
 }: {
-  dive: Pick<DiveSummary, 'number' | 'maxDepthM' | 'bottomTimeMin'>;
+  dive: Pick<DiveSummary, 'maxDepthM' | 'bottomTimeMin'> & {
+    number: number | null;
+  };
 }): ReactElement {
   const styles = useStyles();
   const theme = useTheme();

@@ -90,7 +90,10 @@ export function readDuration(cell: string, unit: TimeUnit): number | null {
     unit === 'seconds' ? withoutThousandsMark(text) : text,
   );
   if (bare !== null) {
-    return bare * MINUTES[unit];
+    // Among times such as 1:05, a bare 55 is minutes.
+    return unit === 'hours' && bare >= TOO_MANY_HOURS
+      ? bare
+      : bare * MINUTES[unit];
   }
   const match = WITH_COLONS.exec(text);
   return match ? fromColons(match, unit) : fromParts(text);

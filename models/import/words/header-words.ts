@@ -3,9 +3,9 @@ import {vocabulary} from './vocabulary';
 // Each line runs English | German | Spanish | French | Dutch | Polish | Russian,
 // without the words that an earlier language already gave.
 const HEADER_WORDS = {
-  dive: 'dive dives diving scuba | tauch tauchgang tauchgangs tg | buceo inmersión | plongée | duik | nurkowani* nurka | погружени* дайв*',
+  dive: 'dive dives diving scuba | tauch tauchgang tauchgangs tg | buceo inmersión | plongée immersion | duik | nurkowani* nurka | погружени* дайв*',
   number: 'number num no nr n | nummer lfd | número | numer lp | номер',
-  date: 'date dates timestamp | datum | fecha | data | дата',
+  date: 'date dates timestamp when | datum | fecha | data | дата',
   year: 'year | jahr | año | année | jaar | rok | год',
   month: 'month | monat | mes | mois | maand | miesiąc | месяц',
   day: 'day | tag | día | jour | dag | dzień | день',
@@ -76,7 +76,7 @@ const HEADER_WORDS = {
   other:
     'avg average ave mean median planned plan limit stop deco interval cumulative cum running lap ascent descent altitude visibility vis viz id uuid gps lat latitude lon lng longitude coordinates rating signature email phone url link cert created updated modified birth | durchschnitt* durchschnittliche mittlere mittel pause sicht | media medio promedio parada | moy moyenne palier | gem gemiddeld* | śr średni* | ср средн*',
   filler:
-    'of the at and local reached fraction percent pct approx | der des am im und | de del la el en y | d du à et | van het te | w na i pod | в на и под по',
+    'of the at and local reached fraction percent pct approx how log utc gmt pm deg degrees | der des am im und | de del la el en y | d du à et | van het te | w na i pod | в на и под по',
 };
 
 export type Concept = keyof typeof HEADER_WORDS;

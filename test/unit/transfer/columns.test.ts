@@ -54,6 +54,11 @@ test.each([
     {bottomTimeMin: 47},
   ],
   [
+    'dates under no name',
+    ',Time in (24hr),Depth,Duration\n21 May 2024,0930,20,47',
+    {date: '2024-05-21', entryTime: '09:30'},
+  ],
+  [
     'a dive before dawn',
     'Date,Time,Duration,Depth\n2024-05-21,02:30,47,20',
     {entryTime: '02:30'},
@@ -156,11 +161,7 @@ describe('changing the mapping', () => {
     const file = open('21/05/2024;Arch;18;45\n22/05/2024;Cave;12;50', {
       anyTable: true,
     });
-    expect(missingFields(file.mapping)).toEqual([
-      'date',
-      'maxDepth',
-      'duration',
-    ]);
+    expect(missingFields(file.mapping)).toEqual(['maxDepth', 'duration']);
     const {dives} = readOpened(
       remapped(file, [...['date', 'site', 'maxDepth', 'duration'].entries()]),
     );

@@ -1,8 +1,9 @@
 import {inSlices} from '../../../models/import/job';
+import {firstNumbered} from '../../../models/import/review';
+import {PROFILE_ID} from '../../../models/profile';
 import {
   runJob,
   saveAccepted,
-  savePriorDives,
   suggestPriorDives,
 } from '../../../services/import-service';
 import {newDive, openTestData} from '../../support/local-data';
@@ -76,12 +77,17 @@ test.each([
 ])(
   'a file from dive 41, with $prior prior and $logged earlier dives, offers $offer',
   async ({prior, logged, offer}) => {
-    await savePriorDives(data, prior);
+    await data.records.save([
+      {type: 'profile', id: PROFILE_ID, update: {priorDiveCount: prior}},
+    ]);
     await data.records.save(
       Array.from({length: logged}, () => newDive({date: '2020-01-01'})),
     );
     expect(
-      await suggestPriorDives(data, await importInto(data, NEWEST_FIRST)),
+      await suggestPriorDives(
+        data,
+        firstNumbered(await importInto(data, NEWEST_FIRST)),
+      ),
     ).toBe(offer);
   },
 );

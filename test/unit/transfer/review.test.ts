@@ -84,3 +84,10 @@ test('an edit accepts a dive, unless it turns out to be logged already', () => {
     decision: 'skipped',
   });
 });
+
+test('dives that all say midnight are told apart by depth and minutes', () => {
+  const {dives} = read(
+    `${HEADER}\n2024-05-02,00:00,Arch,18,45\n2024-05-02,00:00,Arch,12,60`,
+  );
+  expect(dives.map(dive => dive.status)).toEqual(['ready', 'ready']);
+});

@@ -76,6 +76,16 @@ describe('a row per sample', () => {
     ]);
   });
 
+  test.each([
+    ['Time (sec)', 'Time\u00a0 (sec)'],
+    ['End Date\n', 'End Date\n,-,-\n'],
+  ])('under a summary is found with %j written as %j', (plain, odd) => {
+    const text = fixture('import/summary-over-samples.csv');
+    expect(summaryOf(text.replace(plain, odd))).toEqual([
+      ['2026-02-17', '13:05', 21.3, 45, 24],
+    ]);
+  });
+
   test('under summaries pasted one below the other gives each dive', () => {
     const first = fixture('import/summary-over-samples.csv');
     expect(

@@ -62,6 +62,7 @@ test.each([
   ['8:25:00', 8],
   ['12:48:00 AM', 48],
   ['2712', 45],
+  ['2\u00a0712', 45],
   ['0.03125', 45],
   ['52 мин', 52],
   ['PT45M', 45],
@@ -199,4 +200,14 @@ test('a file that writes all its depths below zero means depths', () => {
     'Date,Depth,Duration\n2024-05-01,-18,40\n2024-05-02,-12,40',
   );
   expect(dives.map(dive => dive.maxDepthM)).toEqual([18, 12]);
+});
+
+test('a column may mix ways of writing', () => {
+  const {dives} = read(
+    'Date,Site,Depth,Duration,Tank\n2024-05-01,Arch,60 ft,1:05,AL80\n2024-05-02,ditto,12,55,12',
+  );
+  expect(dives).toMatchObject([
+    {maxDepthM: expect.closeTo(18.29), bottomTimeMin: 65, tankLitres: 11.1},
+    {site: 'Arch', maxDepthM: 12, bottomTimeMin: 55, tankLitres: 12},
+  ]);
 });

@@ -1,7 +1,6 @@
 export const transfer = {
   importTitle: 'Import CSV',
   exportTitle: 'Export',
-  stepOf: 'Step {{step}} of {{total}}',
   pick: {
     title: 'Bring your old logbook',
     body: 'Choose a CSV file from another dive app, your dive computer’s software or your own spreadsheet.',
@@ -12,8 +11,8 @@ export const transfer = {
     duplicates: 'Dives you already have are skipped',
     confirm: 'Nothing is saved until you confirm',
   },
+  refusedTitle: 'Can’t import this file',
   refusals: {
-    title: 'Couldn’t import {{name}}',
     empty: 'This file is empty. Export it again from the other app.',
     notText:
       'This file isn’t CSV text in UTF-8. Export it as CSV, or open it in a spreadsheet and save it as “CSV UTF-8”.',
@@ -27,10 +26,11 @@ export const transfer = {
       'Many rows of this file have quotation marks that are never closed. Open it in a spreadsheet and save it as “CSV UTF-8”.',
     noDiveTable:
       'No dive table was found. It needs a header row with columns such as Date, Depth and Duration.',
-    noDives: 'This file has column names, but no dives under them.',
+    noDives: 'No row of this file holds a dive.',
   },
   openFailed:
     'Couldn’t read that file. If it is in cloud storage, download it to this phone and try again.',
+  noDate: 'No date',
   reading: 'Reading the file',
   checking: 'Checking the dives',
   columns: {
@@ -38,24 +38,28 @@ export const transfer = {
     backup:
       'This is a Leadline backup. Every value comes back as it was saved.',
     preview: 'How the first dive is read',
-    imported: 'Imported',
+    list: 'Columns',
+    used: '{{used}} of {{total}} imported',
     notImported: 'Not imported',
     unnamed: 'Column {{number}}',
-    ignore: 'Don’t import',
-    keepInNotes: 'Keep these in the notes',
+    keepInNotes: 'Keep the rest in the notes',
     unitOf: 'Unit of “{{column}}”',
     whichUnit: 'Which unit is “{{column}}” in?',
     dateOrder: 'Date order',
     whichDate: 'Which date is {{example}}?',
+    whichDateHint: 'Your answer sets the order for the whole file.',
     dateOrders: {dmy: 'Day first', mdy: 'Month first', ymd: 'Year first'},
     timeUnits: {minutes: 'min', hours: 'h:mm', seconds: 'sec', days: 'days'},
     cubicFeet: 'cu ft',
     missing:
-      'No column gives this: {{fields}}. Choose one below, or fill it in for each dive.',
+      'Not found: {{fields}}. Choose the column below, or fill in each dive in the next step.',
+    brokenHeaders:
+      'Some column names have unreadable letters. Save the file as “CSV UTF-8” and import it again, or choose their fields below.',
     answerFirst: 'Answer the question at the top first.',
     next: 'Review dives',
   },
   fields: {
+    waterType: 'Salt or fresh water',
     comfort: 'Comfort',
     leadFeel: 'Lead feel',
     helium: 'Helium',
@@ -66,6 +70,7 @@ export const transfer = {
   },
   review: {
     title: 'Review dives',
+    progress: '{{accepted, number}} of {{total, number}} accepted',
     filter: 'Show',
     filters: {
       all: 'All {{total, number}}',
@@ -73,18 +78,11 @@ export const transfer = {
       flagged: 'Flagged {{total, number}}',
       duplicate: 'Duplicates {{total, number}}',
     },
-    none: {
-      all: 'This file has no dives.',
-      ready: 'No dive is ready yet. Look under the other filters.',
-      flagged: 'Nothing needs fixing.',
-      duplicate: 'None of these dives is in your logbook yet.',
-    },
     row: 'Row {{line}}',
     accept: 'Accept',
     accepted: 'Accepted',
     skip: 'Skip',
     skipped: 'Skipped',
-    fix: 'Fix',
     acceptReady: 'Accept all ready ({{total, number}})',
     duplicates: {
       logbook: 'Already in your logbook',
@@ -93,10 +91,11 @@ export const transfer = {
     allKnown: 'Your logbook already has every dive in this file.',
     add_one: 'Add {{count, number}} dive',
     add_other: 'Add {{count, number}} dives',
-    nothingAccepted: 'No dives accepted',
+    nothingAccepted: 'Accept or edit a dive to add it.',
     undecided_one: '{{count, number}} undecided dive won’t be added.',
     undecided_other: '{{count, number}} undecided dives won’t be added.',
-    saveAndAccept: 'Save and accept',
+    editRow: 'Edit row {{line}}',
+    acceptEdit: 'Accept this dive',
   },
   problems: {
     missing: '{{field}}: missing.',
@@ -112,8 +111,6 @@ export const transfer = {
   summary: {
     title_one: '{{count, number}} dive added',
     title_other: '{{count, number}} dives added',
-    body: 'From {{name}}',
-    accepted: 'Added to your logbook',
     duplicates: 'Duplicates skipped',
     passedOver: 'Skipped or undecided',
     leftOut: 'Rows that aren’t dives',
@@ -127,20 +124,17 @@ export const transfer = {
     another: 'Import another file',
   },
   export: {
-    body: 'A backup in two CSV files that any spreadsheet opens. They are made on this phone, so you need no connection.',
-    dives: 'Dives',
+    body: 'A backup in two CSV files that any spreadsheet opens. It needs no connection.',
+    dives: 'Logbook file',
     divesBody:
       'Every field of every dive, in metric units. Import this file to get them all back.',
-    gear: 'Gear',
-    gearBody: 'Each item with its service history.',
+    gear: 'Gear file',
+    gearBody: 'Every item, with its whole service history.',
     items_one: '{{count, number}} item',
     items_other: '{{count, number}} items',
-    services_one: '{{count, number}} service record',
-    services_other: '{{count, number}} service records',
     noPhotos:
       'Photos, cards and trips are not in these files. They stay in your account.',
     share: 'Share CSV files',
-    shared: 'Both files were shared.',
     failed:
       'Couldn’t share the files. Your phone may be out of space. Free some and try again.',
     emptyTitle: 'Nothing to export yet',
