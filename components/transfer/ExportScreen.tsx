@@ -1,5 +1,5 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import FileUp from 'lucide-react-native/icons/file-up';
+import FileDown from 'lucide-react-native/icons/file-down';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Share from 'lucide-react-native/icons/share';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -89,9 +89,9 @@ export function ExportScreen(): ReactElement {
   if (contents.dives + contents.gear === 0) {
     return (
       <Screen>
-        <PageTitle title={t('transfer.exportTitle')} />
+        <PageTitle title={t('more.export')} />
         <EmptyState
-          icon={FileUp}
+          icon={FileDown}
           title={t('transfer.export.emptyTitle')}
           body={t('transfer.export.emptyBody')}
           actions={[
@@ -120,7 +120,7 @@ export function ExportScreen(): ReactElement {
         </>
       }>
       <PageTitle
-        title={t('transfer.exportTitle')}
+        title={t('more.export')}
         subtitle={t('transfer.export.body')}
       />
       <ExportFile

@@ -1,6 +1,6 @@
 import Columns from 'lucide-react-native/icons/columns-3';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
-import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
 import FileX from 'lucide-react-native/icons/file-x';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -99,10 +99,7 @@ export function PickStep({onOpened}: Props): ReactElement {
           />
         </JobProgress>
       }>
-      <PageTitle
-        title={t('transfer.importTitle')}
-        subtitle={failure?.fileName}
-      />
+      <PageTitle title={t('log.importCsv')} subtitle={failure?.fileName} />
       {failure ? (
         <Column fill role="alert">
           <EmptyState
@@ -123,7 +120,7 @@ export function PickStep({onOpened}: Props): ReactElement {
       ) : (
         <>
           <EmptyState
-            icon={FileDown}
+            icon={FileUp}
             title={t('transfer.pick.title')}
             body={t('transfer.pick.body')}
           />

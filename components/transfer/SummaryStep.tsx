@@ -55,7 +55,7 @@ export function SummaryStep({
           />
         </>
       }>
-      <PageTitle title={t('transfer.importTitle')} subtitle={fileName} />
+      <PageTitle title={t('log.importCsv')} subtitle={fileName} />
       <AddedDives review={review} />
       <Column>
         {NOT_ADDED.filter(({key}) => tally[key] > 0).map(({key, icon}) => (

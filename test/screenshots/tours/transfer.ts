@@ -20,7 +20,7 @@ export const importing: Tour = async ({phone, page, t, button, shot}) => {
   ]);
   await phone.signIn();
   await phone.openTab(t('tabs.more'));
-  await page.getByRole('button', {name: t('transfer.importTitle')}).click();
+  await page.getByRole('button', {name: t('log.importCsv')}).click();
   await heading(t('transfer.pick.title')).waitFor();
   await shot('pick');
 
@@ -68,7 +68,7 @@ export const importing: Tour = async ({phone, page, t, button, shot}) => {
 export const exporting: Tour = async ({phone, page, t, button, shot}) => {
   await phone.signInAsDemo();
   await phone.openTab(t('tabs.more'));
-  await page.getByRole('button', {name: t('transfer.exportTitle')}).click();
+  await page.getByRole('button', {name: t('more.export')}).click();
   await button(t('transfer.export.share')).waitFor();
   await shot('export');
 };
@@ -76,7 +76,7 @@ export const exporting: Tour = async ({phone, page, t, button, shot}) => {
 export const nothingToExport: Tour = async ({phone, page, t, shot}) => {
   await phone.signIn();
   await phone.openTab(t('tabs.more'));
-  await page.getByRole('button', {name: t('transfer.exportTitle')}).click();
+  await page.getByRole('button', {name: t('more.export')}).click();
   await page.getByText(t('transfer.export.emptyTitle')).waitFor();
   await shot('export-empty');
 };

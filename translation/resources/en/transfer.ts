@@ -1,6 +1,4 @@
 export const transfer = {
-  importTitle: 'Import CSV',
-  exportTitle: 'Export',
   pick: {
     title: 'Bring your old logbook',
     body: 'Choose a CSV file from another dive app, your dive computer’s software or your own spreadsheet.',
