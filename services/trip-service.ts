@@ -1,14 +1,21 @@
+import {OPENING_INPUTS} from '../models/advice/calculator';
 import {adviseLead} from '../models/advice/lead';
 import type {CalendarDate} from '../models/calendar';
-import {AL80} from '../models/dives/tanks';
+import {lastDiveWithPrior} from '../models/dives/totals';
 import type {Profile} from '../models/profile';
 import {compareText} from '../models/text';
-import type {DiverFacts, TripAdvice, TripFacts} from '../models/trips/facts';
+import type {
+  DiverFacts,
+  PaperworkFacts,
+  TripAdvice,
+  TripFacts,
+} from '../models/trips/facts';
 import {splitTrips} from '../models/trips/timeline';
 import type {Trip} from '../models/trips/trip';
 import {readLoggedLead, readSuggestedStep} from './advice-service';
 import type {Topic} from './database/database';
 import type {LocalData} from './database/local-data';
+import {queryRow} from './database/sql';
 import {GEAR_STATUS_TOPICS, readGearStatuses} from './gear-service';
 import {
   type DiveFilter,
@@ -32,14 +39,23 @@ export function divesOf(trip: Trip): DiveFilter {
 }
 
 async function readDiverFacts(data: LocalData): Promise<DiverFacts> {
-  const [profile, certifications, policies, gear, career] = await Promise.all([
+  const [profile, certifications, policies, gear, latest] = await Promise.all([
     data.records.profile(),
     data.records.all('certification'),
     data.records.all('insurance'),
     readGearStatuses(data),
-    readCareer(data),
+    queryRow<{date: CalendarDate | null}>(
+      data.db,
+      'SELECT MAX(date) AS date FROM dives',
+    ),
   ]);
-  return {profile, certifications, policies, gear, career};
+  return {
+    profile,
+    certifications,
+    policies,
+    gear,
+    lastDiveOn: lastDiveWithPrior(latest.date, profile),
+  };
 }
 
 /** For the kit on which the calculator opens, so that both give the same lead. */
@@ -51,11 +67,7 @@ async function readTripAdvice(
   const suggestedStep = await readSuggestedStep(data, waterTempC);
   return {
     suggestedStep,
-    ...adviseLead(
-      {bodyWeightKg, waterType: 'salt', ...AL80},
-      suggestedStep,
-      [],
-    ),
+    ...adviseLead({...OPENING_INPUTS, bodyWeightKg}, suggestedStep, []),
   };
 }
 
@@ -74,16 +86,15 @@ async function withTrip(
   return {...diver, trip, logged, advice};
 }
 
-/** The logged lead takes a pass over the whole logbook, so only the paperwork asks for it. */
-export async function withLoggedLead(
+export async function readPaperworkFacts(
   data: LocalData,
   facts: TripFacts,
-): Promise<TripFacts> {
-  if (facts.advice === null) {
-    return facts;
-  }
-  const loggedLeadKg = await readLoggedLead(data, facts.advice.suggestedStep);
-  return {...facts, advice: {...facts.advice, loggedLeadKg}};
+): Promise<PaperworkFacts> {
+  const [career, loggedLeadKg] = await Promise.all([
+    readCareer(data),
+    facts.advice && readLoggedLead(data, facts.advice.suggestedStep),
+  ]);
+  return {...facts, career, loggedLeadKg};
 }
 
 /** Null for a deleted trip. */

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
@@ -29,6 +30,7 @@ export function TripDetail({route}: RouteProps<'TripDetail'>): ReactElement {
   const facts = useLiveQuery({
     key: ['tripFacts', tripId],
     topics: TRIP_TOPICS,
+    paused: !useIsFocused(),
     read: account => readTripFacts(account, tripId),
   });
   if (!facts) {

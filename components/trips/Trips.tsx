@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plane from 'lucide-react-native/icons/plane';
 import Plus from 'lucide-react-native/icons/plus';
@@ -27,6 +28,7 @@ export function Trips(): ReactElement {
   const trips = useLiveQuery({
     key: ['tripList', today],
     topics: TRIP_TOPICS,
+    paused: !useIsFocused(),
     read: account => readTripList(account, today),
     keepPrevious: true,
   });

@@ -5,7 +5,7 @@ import {
   makePaperwork,
   type Paperwork,
 } from '../../services/paperwork/paperwork-service';
-import {withLoggedLead} from '../../services/trip-service';
+import {readPaperworkFacts} from '../../services/trip-service';
 import {useAccount, useAdapters} from '../../store/hooks';
 
 /** Makes the PDF while the diver reads the warnings, and again if its facts change. */
@@ -19,7 +19,7 @@ export function usePaperwork(
   return useQuery({
     queryKey: ['paperwork', facts, language],
     queryFn: async () =>
-      makePaperwork(await withLoggedLead(account, facts), {
+      makePaperwork(await readPaperworkFacts(account, facts), {
         language,
         email,
         readPhoto: id => photos.bytesOf(id),

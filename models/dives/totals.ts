@@ -10,6 +10,15 @@ export interface Totals {
   lastDiveOn: CalendarDate | null;
 }
 
+export function lastDiveWithPrior(
+  lastLoggedOn: CalendarDate | null,
+  {priorLastDiveOn}: Profile,
+): CalendarDate | null {
+  return (
+    [lastLoggedOn, priorLastDiveOn].filter(isPresent).sort().at(-1) ?? null
+  );
+}
+
 /** Adds the dives that the diver made before this logbook. */
 export function withPriorDives(logged: Totals, profile: Profile): Totals {
   const depths = [logged.deepestM, profile.priorDeepestM].filter(isPresent);
@@ -17,10 +26,6 @@ export function withPriorDives(logged: Totals, profile: Profile): Totals {
     diveCount: logged.diveCount + (profile.priorDiveCount ?? 0),
     bottomTimeMin: logged.bottomTimeMin,
     deepestM: depths.length > 0 ? Math.max(...depths) : null,
-    lastDiveOn:
-      [logged.lastDiveOn, profile.priorLastDiveOn]
-        .filter(isPresent)
-        .sort()
-        .at(-1) ?? null,
+    lastDiveOn: lastDiveWithPrior(logged.lastDiveOn, profile),
   };
 }

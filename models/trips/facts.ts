@@ -1,4 +1,5 @@
 import type {Advice} from '../advice';
+import type {CalendarDate} from '../calendar';
 import type {Certification} from '../cards/certification';
 import type {Insurance} from '../cards/insurance';
 import type {Totals} from '../dives/totals';
@@ -12,21 +13,26 @@ export interface DiverFacts {
   certifications: Certification[];
   policies: Insurance[];
   gear: GearStatus[];
-  career: Totals;
+  /** Dives from before this logbook count. */
+  lastDiveOn: CalendarDate | null;
 }
 
-export type TripAdvice = Pick<
-  Advice,
-  'suggestedStep' | 'leadKg' | 'loggedLeadKg'
->;
+export type TripAdvice = Pick<Advice, 'suggestedStep' | 'leadKg'>;
 
-/** Everything that a trip's readiness, packing list and paperwork come from. */
+/** Everything that a trip's readiness and packing list come from. */
 export interface TripFacts extends DiverFacts {
   trip: Trip;
   /** Of the dives within the trip's dates. */
   logged: Totals;
   /** Null without a water temperature. */
   advice: TripAdvice | null;
+}
+
+/** Adds what takes a pass over the whole logbook. */
+export interface PaperworkFacts extends TripFacts {
+  career: Totals;
+  /** In the suggested suit. */
+  loggedLeadKg: number | null;
 }
 
 /** The card that a shop wants to see comes first. */

@@ -151,10 +151,7 @@ function checkProfile({
     : [{level: 'green', reason: 'identified'}];
 }
 
-function checkExperience({
-  career: {lastDiveOn: day},
-  trip,
-}: TripFacts): Finding[] {
+function checkExperience({lastDiveOn: day, trip}: TripFacts): Finding[] {
   return day !== null && addMonths(day, LONG_BREAK_MONTHS) < trip.startDate
     ? [{level: 'amber', reason: 'longBreak', day}]
     : [];

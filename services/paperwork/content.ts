@@ -1,7 +1,7 @@
 import type {Certification} from '../../models/cards/certification';
 import type {Insurance} from '../../models/cards/insurance';
 import {compareText} from '../../models/text';
-import {highestFirst, type TripFacts} from '../../models/trips/facts';
+import {highestFirst, type PaperworkFacts} from '../../models/trips/facts';
 import {otherShoeSizes} from '../../models/trips/shoe-size';
 import {joinFacts} from '../../translation/formatter';
 import type {paperwork} from '../../translation/resources/en/paperwork';
@@ -15,7 +15,7 @@ type SectionKey = keyof typeof paperwork.sections;
 const NO_DATE = '–';
 
 function diverBlocks(
-  {profile, career}: TripFacts,
+  {profile, career}: PaperworkFacts,
   email: string,
   writer: Writer,
 ): Block[] {
@@ -54,7 +54,7 @@ function diverBlocks(
 }
 
 function tripFields(
-  {trip}: TripFacts,
+  {trip}: PaperworkFacts,
   {fieldsFrom, format, inBothUnits}: Writer,
 ): Field[] {
   const field = fieldsFrom({type: 'trip'});
@@ -116,12 +116,15 @@ function shoeSizes(sizeEU: number | null, {format}: Writer): string | null {
     : `EU ${eu}`;
 }
 
-function adviceFields({advice}: TripFacts, writer: Writer): Field[] {
+function adviceFields(
+  {advice, loggedLeadKg}: PaperworkFacts,
+  writer: Writer,
+): Field[] {
   if (advice === null) {
     return [];
   }
   const {format, inBothUnits} = writer;
-  const {suggestedStep, leadKg, loggedLeadKg} = advice;
+  const {suggestedStep, leadKg} = advice;
   // The blank body weight already explains a blank lead.
   const field = writer.fieldsFrom(undefined);
   return [
@@ -133,7 +136,7 @@ function adviceFields({advice}: TripFacts, writer: Writer): Field[] {
   ];
 }
 
-function sizeFields(facts: TripFacts, writer: Writer): Field[] {
+function sizeFields(facts: PaperworkFacts, writer: Writer): Field[] {
   const field = writer.fieldsFrom({type: 'body'});
   const {heightCm, bodyWeightKg, shoeSizeEU, suitSize} = facts.profile;
   return [
@@ -145,7 +148,7 @@ function sizeFields(facts: TripFacts, writer: Writer): Field[] {
   ];
 }
 
-function rentalBlock({trip}: TripFacts, {format: {t}}: Writer): Block {
+function rentalBlock({trip}: PaperworkFacts, {format: {t}}: Writer): Block {
   if (trip.rentals.length === 0) {
     return {kind: 'note', text: t('paperwork.noRentals')};
   }
@@ -160,7 +163,7 @@ function rentalBlock({trip}: TripFacts, {format: {t}}: Writer): Block {
 }
 
 /** Policies that cover some of the trip. A shop has no use for last year's. */
-function policiesFor({policies, trip}: TripFacts): Insurance[] {
+function policiesFor({policies, trip}: PaperworkFacts): Insurance[] {
   return policies
     .filter(
       policy =>
@@ -170,7 +173,7 @@ function policiesFor({policies, trip}: TripFacts): Insurance[] {
 }
 
 /** The cards whose photos go on the form. */
-export function cardsFor(facts: TripFacts): CardSource[] {
+export function cardsFor(facts: PaperworkFacts): CardSource[] {
   return [
     ...highestFirst(facts.certifications).map((card): CardSource => ({
       type: 'certification',
@@ -196,7 +199,7 @@ function photoBlock(source: CardSource, {format: {t}}: Writer): Block {
 
 /** What the shop's form says. */
 export function shopForm(
-  facts: TripFacts,
+  facts: PaperworkFacts,
   email: string,
   writer: Writer,
 ): Form {

@@ -1,6 +1,6 @@
 import {isPresent} from '../../models/collections';
 import type {Language} from '../../models/language';
-import type {TripFacts} from '../../models/trips/facts';
+import type {PaperworkFacts} from '../../models/trips/facts';
 import type {FileStore, SharedFile} from '../ports';
 import {cardsFor, shopForm} from './content';
 import {type Gap, photoGapsOf, photosOf, type Source} from './gaps';
@@ -51,7 +51,7 @@ async function readPhotos(
 
 /** Makes the shop's PDF from what is on this device, and says what it lacks. */
 export async function makePaperwork(
-  facts: TripFacts,
+  facts: PaperworkFacts,
   {language, email, readPhoto, readFont}: PaperworkOptions,
 ): Promise<Paperwork> {
   const writer = createWriter(language);

@@ -13,6 +13,8 @@ interface LiveQuery<Result> {
   read: (account: Account) => Promise<Result>;
   /** Keeps the last result on screen while a new key is read, as when typing a search. */
   keepPrevious?: boolean;
+  /** Puts reading off until it is false again, as for a screen that another one covers. */
+  paused?: boolean;
 }
 
 /** Undefined until the first read ends. A failed read goes to the screen's error boundary. */
@@ -21,12 +23,14 @@ export function useLiveQuery<Result>({
   topics,
   read,
   keepPrevious,
+  paused,
 }: LiveQuery<Result>): Result | undefined {
   const account = useAccount();
   return useQuery({
     queryKey: key,
     queryFn: () => read(account),
     meta: {topics},
+    enabled: !paused,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   }).data;
 }

@@ -75,6 +75,8 @@ export function tripFacts({
     career: {...NO_DIVES, ...career},
     logged: {...NO_DIVES, ...logged},
     advice: null,
+    lastDiveOn: null,
+    loggedLeadKg: null,
     ...others,
   };
 }

@@ -55,7 +55,8 @@ test('a complete record prints in full, with nothing to warn of', async () => {
         {category: 'torch', oneSize: true},
       ],
     },
-    advice: {suggestedStep: '7', leadKg: 7, loggedLeadKg: 0},
+    advice: {suggestedStep: '7', leadKg: 7},
+    loggedLeadKg: 0,
     certifications: [card({frontPhotoId, backPhotoId})],
     policies: [
       policy('2027-01-01', '2027-12-31', {emergencyPhone: '112', frontPhotoId}),

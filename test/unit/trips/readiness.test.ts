@@ -173,7 +173,7 @@ table('rentals', [
 ]);
 
 const suits = (suggestedStep, thicknesses, trip = {}) => ({
-  advice: {suggestedStep, leadKg: 6, loggedLeadKg: null},
+  advice: {suggestedStep, leadKg: 6},
   gear: thicknesses.map(thicknessMm => ({
     ...gearItem('wetsuit', {thicknessMm}),
     id: `suit-${thicknessMm}`,
@@ -220,8 +220,8 @@ table('profile', [
 
 table('experience', [
   ['no dives', {}, 'no row'],
-  ['exactly 6 months before', {career: {lastDiveOn: '2026-07-16'}}, 'no row'],
-  ['a day more', {career: {lastDiveOn: '2026-07-15'}}, 'amber: longBreak'],
+  ['exactly 6 months before', {lastDiveOn: '2026-07-16'}, 'no row'],
+  ['a day more', {lastDiveOn: '2026-07-15'}, 'amber: longBreak'],
 ]);
 
 const anyDay = fc

@@ -5,7 +5,7 @@ import {readAdvice, readSuggestedStep} from '../../../services/advice-service';
 import {
   readTripFacts,
   readTripPhotoIds,
-  withLoggedLead,
+  readPaperworkFacts,
 } from '../../../services/trip-service';
 import {creation, newDive, openTestData} from '../../support/local-data';
 
@@ -38,7 +38,7 @@ test('dives and their photos belong to a trip from its first day through its las
   const data = await dataWith(...dives, ...photos);
   const facts = await readTripFacts(data, trip.id);
 
-  expect(facts).toMatchObject({
+  expect(await readPaperworkFacts(data, facts)).toMatchObject({
     logged: {diveCount: 2, deepestM: 23},
     career: {diveCount: 4, deepestM: 24},
   });
@@ -57,22 +57,20 @@ test('a trip’s advice learns from the logbook', async () => {
       suitThicknessMm: 5,
       comfort: 'cold',
     }),
-    newDive({
-      waterTempC: 19,
-      suitType: 'full',
-      suitThicknessMm: 7,
-      comfort: 'ok',
-      leadKg: 9,
-    }),
+    ...[9, 9, 9, 6, 4].map(leadKg =>
+      newDive({
+        waterTempC: 19,
+        suitType: 'full',
+        suitThicknessMm: 7,
+        comfort: 'ok',
+        leadKg,
+      }),
+    ),
   );
   const facts = await readTripFacts(data, trip.id);
 
   expect(facts.advice).toMatchObject({suggestedStep: '7', leadKg: 8});
-  expect((await withLoggedLead(data, facts)).advice).toMatchObject({
-    suggestedStep: '7',
-    leadKg: 8,
-    loggedLeadKg: 9,
-  });
+  expect((await readPaperworkFacts(data, facts)).loggedLeadKg).toBe(9);
 });
 
 test('a trip suggests the same suit as the calculator', async () => {
