@@ -1,17 +1,14 @@
-import sharp from 'sharp';
+import sharp, {type Sharp} from 'sharp';
 import {createQueue} from '../../models/queue';
 import {ApiError} from '../errors';
 
 export interface CleanImage {
   format: 'jpeg' | 'png';
-  content: Buffer;
+  encoder: Sharp;
 }
 
 /** Optimised coding would hold the whole picture in memory to save a few percent. */
 const JPEG_OPTIONS = {quality: 85, optimiseCoding: false};
-
-/** One picture at a time bounds memory, and leaves Node's threads free for files and compression. */
-const inTurn = createQueue();
 
 /** Keeps uploads away from every other decoder, and out of the cache, for the whole process. */
 export function restrictImageLibrary(): void {
@@ -20,14 +17,14 @@ export function restrictImageLibrary(): void {
   sharp.cache(false);
 }
 
-function throwUnsupported(): never {
+export function throwUnsupported(): never {
   throw new ApiError(
     'unsupported_photo',
     'The file is not a whole JPEG or PNG.',
   );
 }
 
-/** Encodes a file or its bytes afresh: upright, and without location or other metadata. */
+/** Checks a file or its bytes, and readies an upright copy without location or other metadata. */
 export async function cleanImage(
   source: string | Uint8Array,
   maxPixels: number,
@@ -54,8 +51,25 @@ export async function cleanImage(
     );
   }
   const encoder = format === 'jpeg' ? image.jpeg(JPEG_OPTIONS) : image.png();
-  const content = await inTurn(() => encoder.toBuffer()).catch(
-    throwUnsupported,
+  return {format, encoder};
+}
+
+const inTurn = createQueue();
+
+/**
+ * Returns the copy's size. Encoding one picture at a time, straight to disk,
+ * bounds memory and leaves Node's threads free for files and compression.
+ */
+export async function writeImage(
+  {encoder}: CleanImage,
+  file: string,
+): Promise<number> {
+  const {size} = await inTurn(() =>
+    encoder.toFile(file).catch(async error => {
+      // sharp's errors have no codes. If the picture can be read, the disk failed.
+      await encoder.toBuffer().catch(throwUnsupported);
+      throw error;
+    }),
   );
-  return {format, content};
+  return size;
 }

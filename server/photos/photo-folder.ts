@@ -1,4 +1,4 @@
-import {mkdir, rename, rm, writeFile} from 'node:fs/promises';
+import {copyFile, mkdir, open, rename, rm} from 'node:fs/promises';
 import path from 'node:path';
 
 const PARTIAL = '.partial';
@@ -13,10 +13,12 @@ export function photoPath(
 }
 
 /** Readers see the whole file or none, even if the process dies midway. */
-export async function writeWhole(file: string, content: Buffer): Promise<void> {
+export async function copyWhole(source: string, file: string): Promise<void> {
   const partial = file + PARTIAL;
   await mkdir(path.dirname(file), {recursive: true});
-  await writeFile(partial, content, {flush: true});
+  await copyFile(source, partial);
+  const copy = await open(partial, 'r+');
+  await copy.sync().finally(() => copy.close());
   await rename(partial, file);
 }
 

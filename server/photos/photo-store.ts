@@ -1,24 +1,25 @@
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
 import type {PoolClient} from 'pg';
 import {lockAccount, saveUnderNewAnchor} from '../accounts/accounts';
 import type {ServerContext} from '../context';
 import {query, transaction} from '../database';
 import {ApiError} from '../errors';
-import {cleanImage} from './clean-image';
-import {photoPath, removeWhole, writeWhole} from './photo-folder';
+import {cleanImage, writeImage} from './clean-image';
+import {copyWhole, photoPath, removeWhole} from './photo-folder';
 
 export function photoNotFound(): ApiError {
   return new ApiError('not_found', 'This account has no such photo.');
 }
 
-/** Stores the file of a photo whose record has synced. A repeat replaces it and is counted once. */
-export async function storePhoto(
+function keepFile(
   {pool, photoDirectory, limits}: ServerContext,
   accountId: string,
   id: string,
-  source: string | Uint8Array,
+  {file, format, bytes}: {file: string; format: string; bytes: number},
 ): Promise<void> {
-  const {format, content} = await cleanImage(source, limits.photoPixels);
-  await transaction(pool, async db => {
+  return transaction(pool, async db => {
     await saveUnderNewAnchor(db, await lockAccount(db, accountId));
     const [photo] = await query<{otherBytes: number}>(
       db,
@@ -32,7 +33,7 @@ export async function storePhoto(
     if (!photo) {
       throw photoNotFound();
     }
-    if (photo.otherBytes + content.length > limits.accountPhotoBytes) {
+    if (photo.otherBytes + bytes > limits.accountPhotoBytes) {
       throw new ApiError(
         'photo_storage_full',
         'This account has no room for more photos.',
@@ -42,10 +43,28 @@ export async function storePhoto(
       db,
       `INSERT INTO photo_files (account_id, id, format, bytes) VALUES ($1, $2, $3, $4)
        ON CONFLICT (account_id, id) DO UPDATE SET format = $3, bytes = $4`,
-      [accountId, id, format, content.length],
+      [accountId, id, format, bytes],
     );
-    await writeWhole(photoPath(photoDirectory, accountId, id), content);
+    await copyWhole(file, photoPath(photoDirectory, accountId, id));
   });
+}
+
+/** Stores the file of a photo whose record has synced. A repeat replaces it and is counted once. */
+export async function storePhoto(
+  context: ServerContext,
+  accountId: string,
+  id: string,
+  source: string | Uint8Array,
+): Promise<void> {
+  const image = await cleanImage(source, context.limits.photoPixels);
+  const scratch = await mkdtemp(path.join(tmpdir(), 'leadline-'));
+  try {
+    const file = path.join(scratch, id);
+    const bytes = await writeImage(image, file);
+    await keepFile(context, accountId, id, {file, format: image.format, bytes});
+  } finally {
+    await rm(scratch, {recursive: true});
+  }
 }
 
 /** Finds a photo's file, unless the photo or what it belongs to is deleted. */

@@ -4,7 +4,7 @@ import {PHOTO_FORM} from '../../models/api';
 import {isDeleted, parentIdOf} from '../../models/sync/fields';
 import {ApiError} from '../../server/errors';
 import {DEFAULT_LIMITS} from '../../server/limits';
-import {cleanImage} from '../../server/photos/clean-image';
+import {cleanImage, throwUnsupported} from '../../server/photos/clean-image';
 import {photoNotFound} from '../../server/photos/photo-store';
 import {type FakeAccount, fakeAccountOf} from './state';
 
@@ -28,10 +28,14 @@ export function fakePhotoRoutes(): Router {
         if (records.get(id)?.record.type !== 'photo') {
           throw photoNotFound();
         }
-        photos.set(
-          id,
-          await cleanImage(file.buffer, DEFAULT_LIMITS.photoPixels),
+        const {format, encoder} = await cleanImage(
+          file.buffer,
+          DEFAULT_LIMITS.photoPixels,
         );
+        photos.set(id, {
+          format,
+          content: await encoder.toBuffer().catch(throwUnsupported),
+        });
         response.json({remoteUrl: `/photos/${id}`});
       },
     )

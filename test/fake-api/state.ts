@@ -1,7 +1,6 @@
 import type {Response} from 'express';
 import type {Inbox} from '../../dev/inbox';
 import type {Pass} from '../../models/assistant/access';
-import type {CleanImage} from '../../server/photos/clean-image';
 import type {StoredRecord} from '../../server/sync/push-plan';
 
 export interface FakeAccount {
@@ -11,7 +10,7 @@ export interface FakeAccount {
   anchors: string[];
   /** In version order. */
   records: Map<string, StoredRecord>;
-  photos: Map<string, CleanImage>;
+  photos: Map<string, {format: string; content: Buffer}>;
   freeUntil: number | null;
   /** By transaction id, oldest first. */
   passes: Map<string, Pass>;
