@@ -7,6 +7,8 @@ interface Scale {
   offset: number;
   /** Decimals that a diver cares about. */
   decimals: number;
+  /** Decimals of a value that needs no rounding, so that a typed 78.8 °F reads back as typed. */
+  exactDecimals?: number;
 }
 
 const scale = (decimals: number, factor = 1, offset = 0): Scale => ({
@@ -17,10 +19,10 @@ const scale = (decimals: number, factor = 1, offset = 0): Scale => ({
 
 const UNITS = {
   m: scale(1),
-  ft: scale(0, 3.281),
+  ft: {...scale(0, 3.281), exactDecimals: 1},
   celsius: scale(1),
-  fahrenheit: scale(0, 9 / 5, 32),
-  kg: scale(2),
+  fahrenheit: {...scale(0, 9 / 5, 32), exactDecimals: 1},
+  kg: {...scale(1), exactDecimals: 2},
   lb: scale(1, 2.205),
   bar: scale(0),
   psi: scale(0, 14.504),
@@ -77,12 +79,10 @@ export function shownValue(
   system: UnitSystem,
 ): number {
   const unit = unitOf(quantity, system);
-  const exact = fromMetric(stored, unit);
-  const inTenths = roundTo(exact, 1);
-  // A value typed in this unit reads back as typed: 60.5 ft stays 60.5 ft.
-  return Math.abs(exact - inTenths) < 1e-9 && !Number.isInteger(stored * 2)
-    ? inTenths
-    : roundTo(exact, UNITS[unit].decimals);
+  const {decimals, exactDecimals = decimals}: Scale = UNITS[unit];
+  const value = fromMetric(stored, unit);
+  const exact = roundTo(value, exactDecimals);
+  return Math.abs(value - exact) < 1e-9 ? exact : roundTo(value, decimals);
 }
 
 /** The limits as error messages state them, in whole units. */
@@ -126,9 +126,18 @@ export function feetAndInches(heightCm: number): {
   };
 }
 
-/** Reads a typed number with a decimal comma or point; null for anything else. */
-export function parseTypedNumber(text: string): number | null {
-  const plain = text.trim().replace('−', '-').replace(',', '.');
+const THOUSANDS = /^([1-9]\d{0,2})[\s,.](\d{3})$/;
+
+/**
+ * Reads a typed number with a decimal comma or point; null for anything else.
+ * In a field whose `max` reaches the thousands, "3,000" is three thousand.
+ */
+export function parseTypedNumber(text: string, max: number): number | null {
+  const typed = text.trim().replace('−', '-');
+  const plain = (max < 1000 ? typed : typed.replace(THOUSANDS, '$1$2')).replace(
+    ',',
+    '.',
+  );
   return /^[-+]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : null;
 }
 

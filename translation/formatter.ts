@@ -34,7 +34,7 @@ const DATE_STYLES = {
   monthAndYear: {month: 'long', year: 'numeric'},
   month: {month: 'long'},
   shortMonth: {month: 'short'},
-  weekday: {weekday: 'long'},
+  weekday: {weekday: 'short'},
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 type DateStyle = keyof typeof DATE_STYLES;
 

@@ -58,7 +58,7 @@ export function CodeStep({email, onBack}: Props): ReactElement {
       body={t('signIn.codeIntro', {email})}>
       <TextBox
         autoFocus
-        selectTextOnFocus
+        selectTextOnFocus={step.error !== undefined}
         label={t('signIn.code')}
         error={isTooShort ? t('signIn.shortCode') : step.error}
         value={code}

@@ -42,7 +42,6 @@ export function TankFields<Values extends Tank>(props: {
         : undefined,
     })),
     {value: 'other', label: t('diveForm.otherTank')},
-    {value: null, label: t('common.notRecorded')},
   ];
 
   function choose(choice: Choice): void {
@@ -62,6 +61,7 @@ export function TankFields<Values extends Tank>(props: {
         options={options}
         value={isOther ? 'other' : preset}
         onChange={choose}
+        onClear={() => choose(null)}
       />
       {isOther && (
         <SideBySide>

@@ -12,6 +12,8 @@ interface SelectProps<Value> extends Labelling {
   options: ReadonlyArray<Option<Value>>;
   value: Value | null;
   onChange: (value: Value) => void;
+  /** Adds a way back to "not recorded". */
+  onClear?: () => void;
 }
 
 /** A choice from a sheet that is not tied to a form. */
@@ -19,8 +21,11 @@ export function Select<Value>({
   options,
   value,
   onChange,
+  onClear,
   ...labelling
 }: SelectProps<Value>): ReactElement {
+  const {t} = useTranslation();
+  const none = {value: null, label: t('common.notRecorded')};
   const chosen = options.find(option => option.value === value)?.label;
   return (
     <PickerBox
@@ -28,11 +33,13 @@ export function Select<Value>({
       value={value === null ? null : chosen}
       placeholder={chosen}
       renderSheet={close => (
-        <ChoiceSheet
+        <ChoiceSheet<Value | null>
           title={labelling.label}
-          options={options}
+          options={onClear ? [...options, none] : options}
           value={value}
-          onChange={onChange}
+          onChange={choice =>
+            onClear && choice === null ? onClear() : onChange(choice as Value)
+          }
           onClose={close}
         />
       )}
@@ -51,13 +58,12 @@ export function ChoiceField<Values extends FieldValues, Value>({
   clearable,
   ...field
 }: Props<Values, Value>): ReactElement {
-  const {t} = useTranslation();
   const {value, onChange, labelling} = useField<Value, Values>(field);
-  const none = {value: null, label: t('common.notRecorded')};
   return (
-    <Select<Value | null>
+    <Select
       {...labelling}
-      options={clearable ? [...options, none] : options}
+      options={options}
+      onClear={clearable ? () => onChange(null) : undefined}
       value={value}
       onChange={onChange}
     />

@@ -17,7 +17,8 @@ import {type FieldProps, useField} from './use-field';
 
 interface Props<Values extends FieldValues> extends FieldProps<Values> {
   allowed: string;
-  keyboardType: KeyboardTypeOptions;
+  range: Range;
+  isWhole: boolean;
   unit?: string;
   toShown?: (stored: number) => number;
   toStored?: (typed: number) => number;
@@ -38,7 +39,8 @@ const unchanged = (value: number): number => value;
 
 function NumericInput<Values extends FieldValues>({
   allowed,
-  keyboardType,
+  range,
+  isWhole,
   unit,
   toShown = unchanged,
   toStored = unchanged,
@@ -53,7 +55,7 @@ function NumericInput<Values extends FieldValues>({
 
   // Only typing converts, so an untouched field keeps its stored value exactly.
   function type(text: string): void {
-    const number = parseTypedNumber(text);
+    const number = parseTypedNumber(text, range.max);
     const entry = number === null ? text.trim() || null : toStored(number);
     setTyped({text, entry});
     onChange(entry);
@@ -66,8 +68,9 @@ function NumericInput<Values extends FieldValues>({
       {...labelling}
       {...input}
       unit={unit}
-      keyboardType={keyboardType}
-      selectTextOnFocus
+      keyboardType={keyboardFor(range, isWhole)}
+      // The selection comes a moment after the focus, so in an empty field it would take a quick first digit.
+      selectTextOnFocus={value !== null && !typed}
       value={typed?.entry === value ? typed.text : stored}
       onChangeText={type}
     />
@@ -93,7 +96,8 @@ export function NumberField<Values extends FieldValues>({
       allowed={t(allowsDecimals ? 'errors.range' : 'errors.wholeRange', {
         ...range,
       })}
-      keyboardType={keyboardFor(range, !allowsDecimals)}
+      range={range}
+      isWhole={!allowsDecimals}
     />
   );
 }
@@ -109,13 +113,16 @@ export function QuantityField<Values extends FieldValues>({
   const isWhole = quantity === 'duration';
   return (
     <NumericInput
+      // A sync can switch the units, and a typed 60 ft must not then read 60 m.
+      key={format.units}
       {...field}
       unit={format.unit(quantity)}
       allowed={t(isWhole ? 'errors.wholeRange' : 'errors.range', {
         min: range.min,
         max: format.inUnit(range.max, unitOf(quantity, format.units)),
       })}
-      keyboardType={keyboardFor(range, isWhole)}
+      range={range}
+      isWhole={isWhole}
       toShown={stored => shownValue(quantity, stored, format.units)}
       toStored={typed => storedValue(quantity, typed, format.units)}
     />

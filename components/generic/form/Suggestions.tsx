@@ -2,13 +2,15 @@ import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {space} from '../../../stylesheets/tokens';
 import {Chip} from '../Chip';
+import type {Glyph} from '../Icon';
 
 interface Props {
   names: readonly string[];
+  icon?: Glyph;
   onPick: (name: string) => void;
 }
 
-export function Suggestions({names, onPick}: Props): ReactElement | null {
+export function Suggestions({names, icon, onPick}: Props): ReactElement | null {
   if (names.length === 0) {
     return null;
   }
@@ -19,7 +21,12 @@ export function Suggestions({names, onPick}: Props): ReactElement | null {
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.line}>
       {names.map(name => (
-        <Chip key={name} label={name} onPress={() => onPick(name)} />
+        <Chip
+          key={name}
+          icon={icon}
+          label={name}
+          onPress={() => onPick(name)}
+        />
       ))}
     </ScrollView>
   );

@@ -30,6 +30,8 @@ export function TextBox({
         <BareInput
           aria-label={label}
           accessibilityHint={error ?? unit}
+          // iOS keeps the caret above the keyboard only in a box that grows instead of scrolling.
+          scrollEnabled={!input.multiline}
           style={[input.multiline && styles.multiline, style]}
           onFocus={event => {
             setFocused(true);

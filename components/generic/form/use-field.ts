@@ -29,7 +29,11 @@ export function useField<Value, Values extends FieldValues>(
   allowed?: string,
 ): Field<Value> {
   const {t} = useTranslation();
-  const {field, fieldState} = useController({control: form.control, name});
+  const {field, fieldState, formState} = useController({
+    control: form.control,
+    name,
+  });
+  const {isSubmitted} = formState;
   const value: Value | null = field.value ?? null;
 
   // A rule between two fields, such as end after start, can be put right in the other one.
@@ -52,9 +56,17 @@ export function useField<Value, Values extends FieldValues>(
       : (allowed ?? t('errors.invalid'));
   }
 
+  function onChange(changed: Value | null): void {
+    field.onChange(changed);
+    // An error can be mended in another field, as an end pressure's is by raising the start.
+    if (isSubmitted) {
+      void form.trigger();
+    }
+  }
+
   return {
     value,
-    onChange: field.onChange,
+    onChange,
     labelling: {label, hint, error: describeError()},
     input: {
       ref: field.ref,
