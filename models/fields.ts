@@ -8,6 +8,7 @@ export type FieldProblem =
   | 'unstorableText'
   | 'endBeforeStart'
   | 'inFuture'
+  | 'noRoomForTags'
   | 'endAboveStart';
 
 /** Values that are still being typed: any of them may be empty. */

@@ -11,7 +11,12 @@ const PLAIN_LETTERS: Record<string, string> = {
   œ: 'oe',
   þ: 'th',
   ς: 'σ',
+  // iOS curls quotation marks as they are typed.
+  '‘': "'",
   '’': "'",
+  ʻ: "'",
+  '“': '"',
+  '”': '"',
 };
 const SPECIAL_LETTER = new RegExp(
   `[${Object.keys(PLAIN_LETTERS).join('')}]`,

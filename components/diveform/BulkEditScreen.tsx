@@ -7,7 +7,11 @@ import {
   type TagMode,
 } from '../../models/dives/bulk-edit';
 import {diveSchema} from '../../models/dives/dive';
-import {editDivesTogether} from '../../services/logbook/dive-service';
+import {problem} from '../../models/fields';
+import {
+  editDivesTogether,
+  haveRoomForTags,
+} from '../../services/logbook/dive-service';
 import {useAccount} from '../../store/hooks';
 import {CheckMark} from '../generic/CheckMark';
 import {useDiveField} from '../generic/dive/dive-field';
@@ -31,10 +35,14 @@ export function BulkEditScreen({route}: RouteProps<'BulkEdit'>): ReactElement {
   const {t} = useTranslation();
   const account = useAccount();
   const {diveIds} = route.params;
-  const form = useSchemaForm(diveSchema, PATTERN);
-  const field = useDiveField(form);
   const [parts, setParts] = useState<BulkPart[]>([]);
   const [tagMode, setTagMode] = useState<TagMode>('add');
+  const schema = diveSchema.refine(
+    values => haveRoomForTags(account, diveIds, {parts, values, tagMode}),
+    problem('noRoomForTags', 'tags'),
+  );
+  const form = useSchemaForm(schema, PATTERN);
+  const field = useDiveField(form);
 
   const editors: Record<BulkPart, ReactElement> = {
     suit: <SuitFields form={form} />,

@@ -23,7 +23,7 @@ async function openDay(
   }
   const start = await readStartingPoint(data, date, tripId);
   return {
-    draft: addDive({date, start, dives: []}, newId(), kit),
+    draft: addDive({date, start, entries: []}, newId(), kit),
     isRestored: false,
   };
 }

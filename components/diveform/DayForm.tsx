@@ -2,8 +2,12 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {type ReactElement, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {LayoutChangeEvent, ScrollView} from 'react-native';
-import {firstIncomplete} from '../../models/dives/day-draft';
-import type {DayDraft} from '../../models/dives/day-draft';
+import {
+  type DayDraft,
+  divesOf,
+  type DraftDive,
+  firstIncomplete,
+} from '../../models/dives/day-draft';
 import {readDivePage} from '../../services/logbook/logbook-service';
 import {Banner} from '../generic/Banner';
 import {Button} from '../generic/Button';
@@ -34,24 +38,24 @@ export function DayForm({initial, isRestored, tripId}: Props): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const day = useDayEntry(initial, tripId);
-  const {draft, started, open} = day;
+  const {draft, open} = day;
+  const dives = divesOf(draft);
+  const startedCount = dives.filter(dive => dive.isStarted).length;
   const [doomedId, setDoomedId] = useState<string | null>(null);
   const scroll = useRef<ScrollView>(null);
-  const scrolledTo = useRef(0);
+  const scrolledToId = useRef<string>(undefined);
 
-  const logged =
-    useLiveQuery({
-      key: ['loggedOn', draft.date],
-      topics: [],
-      read: data => readDivePage(data, {from: draft.date, to: draft.date}),
-    }) ?? [];
-  const firstOrdinal = (logged[0]?.dayOrder ?? -1) + 2;
+  const logged = useLiveQuery({
+    key: ['loggedOn', draft.date],
+    topics: [],
+    read: data => readDivePage(data, {from: draft.date, to: draft.date}),
+  });
+  const firstOrdinal = (logged?.[0]?.dayOrder ?? -1) + 2;
 
   function bringIntoView({nativeEvent: {layout}}: LayoutChangeEvent): void {
-    const y = Math.max(0, layout.y - ROOM_ABOVE);
-    if (y !== scrolledTo.current) {
-      scrolledTo.current = y;
-      scroll.current?.scrollTo({y});
+    if (scrolledToId.current !== open.id) {
+      scrolledToId.current = open.id;
+      scroll.current?.scrollTo({y: Math.max(0, layout.y - ROOM_ABOVE)});
     }
   }
 
@@ -60,9 +64,36 @@ export function DayForm({initial, isRestored, tripId}: Props): ReactElement {
     day.remove(id);
   }
 
+  function renderDive(dive: DraftDive, index: number): ReactElement {
+    const {id} = dive;
+    const ordinal = firstOrdinal + index;
+    const askToRemove = (): void =>
+      dive.isStarted ? setDoomedId(id) : remove(id);
+    return id === open.id ? (
+      <OpenDive
+        // Another date can bring other carried values, so the form starts afresh.
+        key={id + draft.date}
+        dive={dive}
+        ordinal={ordinal}
+        carriedTitle={carriedTitle(format, draft, dive, ordinal - 1)}
+        refusals={open.refusals}
+        onChange={change => day.change(id, change)}
+        onRemove={dives.length > 1 ? askToRemove : undefined}
+        onLayout={bringIntoView}
+      />
+    ) : (
+      <FoldedDive
+        key={id}
+        ordinal={ordinal}
+        values={dive.values}
+        onOpen={() => day.unfold(id)}
+      />
+    );
+  }
+
   const saveLabel =
-    started.length > 1
-      ? t('diveForm.saveDives', {count: started.length})
+    startedCount > 1
+      ? t('diveForm.saveDives', {count: startedCount})
       : t('diveForm.saveDive');
 
   return (
@@ -94,43 +125,16 @@ export function DayForm({initial, isRestored, tripId}: Props): ReactElement {
             message={t('diveForm.restored')}
           />
         )}
-        {[...logged].reverse().map(dive => (
-          <FoldedDive key={dive.id} ordinal={dive.dayOrder + 1} values={dive} />
-        ))}
-        {draft.dives.map((dive, index) =>
-          dive.id === open.id ? (
-            <OpenDive
-              // Another date can bring other carried values, so the form starts afresh.
-              key={dive.id + draft.date}
-              dive={dive}
-              ordinal={firstOrdinal + index}
-              carriedTitle={carriedTitle(
-                format,
-                draft,
-                index,
-                firstOrdinal + index - 1,
-              )}
-              refusals={open.refusals}
-              onChange={change => day.change(dive.id, change)}
-              onRemove={
-                draft.dives.length > 1
-                  ? () =>
-                      started.includes(dive)
-                        ? setDoomedId(dive.id)
-                        : remove(dive.id)
-                  : undefined
-              }
-              onLayout={bringIntoView}
-            />
-          ) : (
+        {logged
+          ?.map(dive => (
             <FoldedDive
               key={dive.id}
-              ordinal={firstOrdinal + index}
-              values={dive.values}
-              onOpen={() => day.unfold(dive.id)}
+              ordinal={dive.dayOrder + 1}
+              values={dive}
             />
-          ),
-        )}
+          ))
+          .reverse()}
+        {logged && dives.map(renderDive)}
       </Column>
       {doomedId && (
         <Dialog
@@ -147,7 +151,7 @@ export function DayForm({initial, isRestored, tripId}: Props): ReactElement {
         />
       )}
       <LeaveGuard
-        hasUnsavedWork={started.length > 0 && day.phase !== 'saved'}
+        hasUnsavedWork={startedCount > 0 && day.phase !== 'saved'}
         onDiscardDraft={day.discard}
       />
     </Screen>

@@ -4,7 +4,7 @@ import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {LayoutChangeEvent} from 'react-native';
 import {CARRIED_FIELDS} from '../../models/dives/carry-over';
-import type {DraftDive} from '../../models/dives/day-draft';
+import type {DiveChange, DraftDive} from '../../models/dives/day-draft';
 import type {DiveData} from '../../models/dives/dive';
 import {namedDiveFormSchema} from '../../models/dives/dive-form';
 import {radius, space, TOUCH_SIZE} from '../../stylesheets/tokens';
@@ -44,7 +44,7 @@ interface Props {
   carriedTitle: string;
   /** Goes up each time a save stops at this dive. */
   refusals: number;
-  onChange: (change: Partial<DraftDive>) => void;
+  onChange: (change: DiveChange) => void;
   onRemove?: () => void;
   onLayout: (event: LayoutChangeEvent) => void;
 }
@@ -63,8 +63,8 @@ export function OpenDive({
   const form = useSchemaForm<DiveData>(namedDiveFormSchema, dive.values);
   const field = useDiveField(form);
   const {errors} = useFormState({control: form.control});
-  const carried = carriedSummary(useFormat(), dive.values);
-  const {values, photos} = dive;
+  const format = useFormat();
+  const {values, typed, photos} = dive;
 
   const report = useEffectEvent(() => onChange({values: form.getValues()}));
   useEffect(
@@ -101,7 +101,7 @@ export function OpenDive({
         <EssentialFields form={form} autoFocus={!values.site} />
         <Disclosure
           title={carriedTitle}
-          summary={carried}
+          summary={carriedSummary(format, values)}
           initiallyOpen={ordinal === 1 && !values.suitType}
           hasError={CARRIED_FIELDS.some(name => errors[name])}>
           <CarriedFields form={form} advice={<AdviceOffer form={form} />} />
@@ -109,7 +109,7 @@ export function OpenDive({
         <Disclosure
           title={t('diveForm.extras')}
           initiallyOpen={
-            photos.length > 0 || EXTRA_FIELDS.some(name => values[name])
+            photos.length > 0 || EXTRA_FIELDS.some(name => name in typed)
           }
           hasError={EXTRA_FIELDS.some(name => errors[name])}>
           <TimeField {...field('entryTime')} />

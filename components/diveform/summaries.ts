@@ -1,5 +1,5 @@
 import {carriesSame} from '../../models/dives/carry-over';
-import {type DayDraft, sourceOf} from '../../models/dives/day-draft';
+import type {DayDraft, DraftDive} from '../../models/dives/day-draft';
 import type {DiveData} from '../../models/dives/dive';
 import type {Unfinished} from '../../models/fields';
 import type {Quantity} from '../../models/units';
@@ -48,10 +48,12 @@ export function carriedSummary(format: Formatter, values: Values): string {
     joinFacts(
       format.suit({suitType, suitThicknessMm: numeric(values.suitThicknessMm)}),
       measured(format, 'lead', values.leadKg),
+    ),
+    joinFacts(
       format.tank({tankMaterial, tankLitres: numeric(values.tankLitres)}),
       format.gas(gas),
+      buddy && format.t('dive.withBuddy', {buddy}),
     ),
-    buddy && format.t('dive.withBuddy', {buddy}),
   ];
   return lines.filter(Boolean).join('\n');
 }
@@ -60,18 +62,14 @@ export function carriedSummary(format: Formatter, values: Values): string {
 export function carriedTitle(
   format: Formatter,
   draft: DayDraft,
-  index: number,
+  {id, carried, values}: DraftDive,
   previousOrdinal: number,
 ): string {
   const {t} = format;
-  const source = sourceOf(draft, index);
-  if (
-    carriesSame(source, {}) ||
-    !carriesSame(source, draft.dives[index]?.values ?? {})
-  ) {
+  if (carriesSame(carried, {}) || !carriesSame(carried, values)) {
     return t('diveForm.waterAndKit');
   }
-  const origin = index === 0 ? draft.start.origin : null;
+  const origin = id === draft.entries[0]?.id ? draft.start.origin : null;
   if (origin?.kind === 'trip') {
     return t('diveForm.fromTrip', {destination: origin.destination});
   }

@@ -1,13 +1,13 @@
 import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 import type {CalendarDate} from '../../models/calendar';
 import {
   addDive,
   changeDive,
   type DayDraft,
-  type DraftDive,
+  type DiveChange,
   firstIncomplete,
-  moveToDate,
   removeDive,
   startedDives,
 } from '../../models/dives/day-draft';
@@ -18,17 +18,17 @@ import {
 } from '../../services/logbook/day-service';
 import {useAccount} from '../../store/hooks';
 import {type SavePhase, useSaving} from '../generic/form/use-saving';
+import {useToast} from '../generic/Toast';
 import {useAppNavigation} from '../routes';
 
 interface DayEntry {
   draft: DayDraft;
-  started: DraftDive[];
   /** The one unfolded dive, and how often a save has stopped at it. */
   open: {id: string | undefined; refusals: number};
   phase: SavePhase;
   unfold: (id: string) => void;
   add: () => void;
-  change: (id: string, change: Partial<DraftDive>) => void;
+  change: (id: string, change: DiveChange) => void;
   remove: (id: string) => void;
   changeDate: (date: CalendarDate) => Promise<void>;
   save: () => void;
@@ -36,10 +36,20 @@ interface DayEntry {
 }
 
 export function useDayEntry(initial: DayDraft, tripId?: string): DayEntry {
+  const {t} = useTranslation();
   const account = useAccount();
+  const navigation = useAppNavigation();
+  const toast = useToast();
   const [draft, setDraft] = useState(initial);
-  const [open, setOpen] = useState({id: initial.dives.at(-1)?.id, refusals: 0});
-  const [phase, runSave] = useSaving(useAppNavigation().goBack);
+  const [open, setOpen] = useState({
+    id: initial.entries.at(-1)?.id,
+    refusals: 0,
+  });
+  const [phase, runSave] = useSaving(() => {
+    // A back-dated day lands far down the list, out of sight.
+    toast({tone: 'green', message: t('diveForm.saved')});
+    navigation.goBack();
+  });
   const unfold = (id: string | undefined): void => setOpen({id, refusals: 0});
   const isTyping = phase === 'editing' || phase === 'failed';
 
@@ -55,7 +65,6 @@ export function useDayEntry(initial: DayDraft, tripId?: string): DayEntry {
 
   return {
     draft,
-    started: startedDives(draft),
     open,
     phase,
     unfold,
@@ -72,12 +81,12 @@ export function useDayEntry(initial: DayDraft, tripId?: string): DayEntry {
     remove(id) {
       const rest = removeDive(draft, id);
       setDraft(rest);
-      unfold(rest.dives.at(-1)?.id);
+      unfold(rest.entries.at(-1)?.id);
     },
 
     async changeDate(date) {
       const start = await readStartingPoint(account, date, tripId);
-      setDraft(current => moveToDate(current, date, start));
+      setDraft(current => ({...current, date, start}));
     },
 
     save() {

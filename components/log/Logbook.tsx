@@ -26,6 +26,7 @@ import {useAppNavigation} from '../routes';
 import {LogRow} from './LogRow';
 import {SelectionBar} from './SelectionBar';
 import {TotalsLine} from './TotalsLine';
+import {UnsavedDay} from './UnsavedDay';
 import {useSelection} from './use-selection';
 
 interface Props extends Pick<ScreenProps, 'leading' | 'actions' | 'floating'> {
@@ -69,9 +70,7 @@ export function Logbook({
         footer: (
           <SelectionBar
             count={ids.size}
-            onSelectAll={() =>
-              readDiveIds(account, filter).then(selection.select)
-            }
+            onSelectAll={() => readDiveIds(account, filter).then(selection.add)}
             onChange={() =>
               navigation.navigate('BulkEdit', {diveIds: [...ids]})
             }
@@ -83,7 +82,7 @@ export function Logbook({
     const select = {
       icon: ListChecks,
       label: t('log.select'),
-      onPress: () => selection.select([]),
+      onPress: () => selection.add([]),
     };
     return isEmpty
       ? {actions}
@@ -103,7 +102,7 @@ export function Logbook({
 
   return (
     <Screen scrolls={false} {...chrome()}>
-      <Column gap="xs" style={styles.top}>
+      <Column gap="sm" style={styles.top}>
         <PageTitle title={title}>
           <TotalsLine filter={group || search ? filter : null} />
         </PageTitle>
@@ -115,6 +114,7 @@ export function Logbook({
             onChange={find}
           />
         )}
+        {!group && <UnsavedDay />}
       </Column>
       {dives ? (
         <FlatList
@@ -145,7 +145,6 @@ export function Logbook({
         <DeleteDialog
           {...diveDeletion(t, doomedIds)}
           onClose={() => setDoomedIds(null)}
-          onDeleted={selection.end}
         />
       )}
     </Screen>

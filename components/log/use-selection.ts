@@ -1,16 +1,19 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {useCallback, useEffect, useState} from 'react';
+import {useAccount} from '../../store/hooks';
 import {useBackButton} from '../generic/hooks/use-back-button';
 
 interface Selection {
   /** Null unless dives are being selected. */
   ids: ReadonlySet<string> | null;
-  select: (ids: readonly string[]) => void;
+  add: (ids: readonly string[]) => void;
   toggle: (id: string) => void;
   end: () => void;
 }
 
+/** A selection outlasts a new search and a cancelled change, and ends once something is saved. */
 export function useSelection(): Selection {
+  const {db} = useAccount();
   const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
   const end = useCallback(() => setIds(null), []);
   const toggle = useCallback(
@@ -21,7 +24,15 @@ export function useSelection(): Selection {
       }),
     [],
   );
-  useBackButton(end, ids !== null);
-  useFocusEffect(useCallback(() => end, [end]));
-  return {ids, toggle, end, select: chosen => setIds(new Set(chosen))};
+  useBackButton(end, useIsFocused() && ids !== null);
+  useEffect(
+    () => db.subscribe(topics => topics.includes('edit') && end()),
+    [db, end],
+  );
+  return {
+    ids,
+    toggle,
+    end,
+    add: added => setIds(current => new Set([...(current ?? []), ...added])),
+  };
 }

@@ -2,13 +2,16 @@ import type {CalendarDate} from '../calendar';
 import type {Unfinished} from '../fields';
 import type {Photo} from '../photo';
 import {changedFields} from '../sync/edits';
-import {carriedFrom, carriesSame, type StartingPoint} from './carry-over';
+import {type Carried, carriedFrom, type StartingPoint} from './carry-over';
 import type {DiveData} from './dive';
 import {namedDiveFormSchema} from './dive-form';
 
-export interface DraftDive {
+type Values = Unfinished<DiveData>;
+
+interface Entry {
   id: string;
-  values: Unfinished<DiveData>;
+  /** Only what the diver set on this dive, so the rest follows a change of date or of an earlier dive. */
+  typed: Values;
   photos: Array<Pick<Photo, 'id' | 'width' | 'height'>>;
 }
 
@@ -16,83 +19,77 @@ export interface DraftDive {
 export interface DayDraft {
   date: CalendarDate;
   start: StartingPoint;
-  dives: DraftDive[];
+  entries: Entry[];
 }
 
-/** What a dive was filled from: the one before it, or the day's starting point. */
-export function sourceOf(
-  {start, dives}: DayDraft,
-  index: number,
-): Unfinished<DiveData> {
-  return dives[index - 1]?.values ?? start.values;
+export interface DraftDive extends Entry {
+  /** From the dive before, or from the day's starting point. */
+  carried: Carried;
+  values: Values;
+  /** False for a dive added by a slip of the thumb, which is not saved. */
+  isStarted: boolean;
+}
+
+export type DiveChange = Partial<Pick<DraftDive, 'values' | 'photos'>>;
+
+export function divesOf({date, start, entries}: DayDraft): DraftDive[] {
+  let previous: Values = start.values;
+  return entries.map(entry => {
+    const carried = carriedFrom(previous);
+    const blank: Values = {...carried, date, tags: []};
+    const values: Values = {...blank, ...entry.typed, date};
+    const isStarted =
+      entry.photos.length > 0 ||
+      Object.keys(changedFields(blank, values)).length > 0;
+    previous = values;
+    return {...entry, carried, values, isStarted};
+  });
+}
+
+export function startedDives(draft: DayDraft): DraftDive[] {
+  return divesOf(draft).filter(dive => dive.isStarted);
 }
 
 export function addDive(
   draft: DayDraft,
   id: string,
-  kit: Partial<DiveData> = {},
+  kit: Values = {},
 ): DayDraft {
-  const values = {
-    ...carriedFrom(sourceOf(draft, draft.dives.length)),
-    ...kit,
-    date: draft.date,
-  };
-  return {...draft, dives: [...draft.dives, {id, values, photos: []}]};
+  return {...draft, entries: [...draft.entries, {id, typed: kit, photos: []}]};
 }
 
 export function changeDive(
   draft: DayDraft,
-  id: string,
-  change: Partial<DraftDive>,
+  changedId: string,
+  change: DiveChange,
 ): DayDraft {
-  return {
-    ...draft,
-    dives: draft.dives.map(dive =>
-      dive.id === id ? {...dive, ...change} : dive,
-    ),
-  };
+  const entries = divesOf(draft).map(({id, typed, photos, values}) =>
+    id === changedId
+      ? {
+          id,
+          typed: {...typed, ...changedFields(values, change.values ?? {})},
+          photos: change.photos ?? photos,
+        }
+      : {id, typed, photos},
+  );
+  return {...draft, entries};
 }
 
+/** The next dive keeps what it carried from the removed one. */
 export function removeDive(draft: DayDraft, id: string): DayDraft {
-  return {...draft, dives: draft.dives.filter(dive => dive.id !== id)};
-}
-
-/** Carried values follow the date unless the diver changed them: a dive in 2019 was not in this week's kit. */
-export function moveToDate(
-  draft: DayDraft,
-  date: CalendarDate,
-  start: StartingPoint,
-): DayDraft {
-  const dives = draft.dives.map(dive => ({
-    ...dive,
-    values: {
-      ...dive.values,
-      ...(carriesSame(dive.values, draft.start.values) && start.values),
-      date,
-    },
-  }));
-  return {date, start, dives};
-}
-
-/** The dives in which the diver entered anything. One added by a slip of the thumb is not saved. */
-export function startedDives(draft: DayDraft): DraftDive[] {
-  return draft.dives.filter(({values, photos}, index) => {
-    const untouched = {
-      ...carriedFrom(sourceOf(draft, index)),
-      date: draft.date,
-      tags: values.tags && [],
-    };
-    return (
-      photos.length > 0 ||
-      Object.keys(changedFields(untouched, values)).length > 0
-    );
-  });
+  const next =
+    divesOf(draft)[draft.entries.findIndex(entry => entry.id === id) + 1];
+  const rest = {
+    ...draft,
+    entries: draft.entries.filter(entry => entry.id !== id),
+  };
+  return next ? changeDive(rest, next.id, next) : rest;
 }
 
 /** The first dive that keeps the day from being saved. */
 export function firstIncomplete(draft: DayDraft): DraftDive | undefined {
   const started = startedDives(draft);
   return started.length === 0
-    ? draft.dives[0]
+    ? divesOf(draft)[0]
     : started.find(dive => !namedDiveFormSchema.safeParse(dive.values).success);
 }

@@ -43,7 +43,7 @@ const MAX_SEARCH_WORDS = 50;
 
 /** A dive matches when its search text holds every one of these. */
 export function searchWords(query: string): string[] {
-  return [...new Set(fold(query).split(/\s+/))]
+  return [...new Set(fold(query).split(/[\s,;]+/))]
     .filter(word => word !== '')
     .slice(0, MAX_SEARCH_WORDS);
 }
@@ -58,4 +58,11 @@ export function splitLastName(text: string): {
     finished: splitNames(text.slice(0, start)),
     last: text.slice(start).trim(),
   };
+}
+
+/** A picked name completes the one being typed, or else joins the list. */
+export function withName(text: string, name: string): string {
+  const {finished, last} = splitLastName(text);
+  const kept = fold(name).includes(fold(last)) ? finished : [...finished, last];
+  return withoutRepeats([...kept, name]).join(', ');
 }

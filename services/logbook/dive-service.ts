@@ -1,6 +1,6 @@
 import type {CalendarDate} from '../../models/calendar';
 import {type BulkChange, bulkPatch} from '../../models/dives/bulk-edit';
-import type {Dive, DiveData} from '../../models/dives/dive';
+import {type Dive, type DiveData, MAX_TAGS} from '../../models/dives/dive';
 import type {Edit} from '../../models/sync/edits';
 import {fromFields, isDeleted} from '../../models/sync/fields';
 import {compareText} from '../../models/text';
@@ -96,19 +96,37 @@ export async function editDive(
   await data.records.save([{type: 'dive', id, update}]);
 }
 
+async function readDives(
+  {db}: LocalData,
+  ids: readonly string[],
+): Promise<Dive[]> {
+  return [...(await loadRecords(db, ids)).values()]
+    .filter(record => !isDeleted(record))
+    .map(({id, data}) => ({...fromFields('dive', data), id}));
+}
+
+export async function haveRoomForTags(
+  data: LocalData,
+  ids: readonly string[],
+  change: BulkChange,
+): Promise<boolean> {
+  const dives = change.parts.includes('tags') ? await readDives(data, ids) : [];
+  return dives.every(
+    dive => (bulkPatch(dive, change).tags ?? []).length <= MAX_TAGS,
+  );
+}
+
 export async function editDivesTogether(
-  {db, records}: LocalData,
+  data: LocalData,
   ids: readonly string[],
   change: BulkChange,
 ): Promise<void> {
-  const stored = [...(await loadRecords(db, ids)).values()];
-  await records.save(
-    stored
-      .filter(record => !isDeleted(record))
-      .map(({id, data}) => ({
-        type: 'dive',
-        id,
-        update: bulkPatch(fromFields('dive', data), change),
-      })),
+  const dives = await readDives(data, ids);
+  await data.records.save(
+    dives.map(dive => ({
+      type: 'dive',
+      id: dive.id,
+      update: bulkPatch(dive, change),
+    })),
   );
 }

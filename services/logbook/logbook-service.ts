@@ -39,6 +39,7 @@ export type DiveSummary = Pick<Dive, (typeof SUMMARY_FIELDS)[number]> &
   Place & {number: number; syncState: 'pending' | 'synced' | 'error'};
 
 export const PAGE_SIZE = 30;
+const END_OF_TIME = '9999-12-31';
 
 function conditionsOf(
   {ids, search = '', from, to, label}: DiveFilter,
@@ -76,32 +77,44 @@ function conditionsOf(
 }
 
 /**
- * Gives dives, on at most a few hundred dates, their numbers. These are counted
- * back from the newest dive, so the top of the list costs the same in any logbook.
+ * How many dives precede each of these sorted dates. They are counted back from
+ * the newest dive, so the top of the list costs the same in any logbook.
  */
-export async function numberDives<Row extends Place>(
-  {db, records}: LocalData,
+async function countEarlierDives(
+  {db}: LocalData,
+  dates: readonly CalendarDate[],
+): Promise<Map<CalendarDate, number>> {
+  const spans = dates.map((date, index) => [
+    date,
+    dates[index + 1] ?? END_OF_TIME,
+  ]);
+  const days = await db.query<{date: CalendarDate; earlier: number}>(
+    `SELECT date, (SELECT COUNT(*) FROM dives) - SUM(inSpan) OVER (ORDER BY date DESC) AS earlier
+    FROM (
+      SELECT column1 AS date,
+        (SELECT COUNT(*) FROM dives WHERE date >= column1 AND date < column2) AS inSpan
+      FROM (VALUES ${spans.map(() => '(?, ?)').join(', ')})
+    )`,
+    spans.flat(),
+  );
+  return new Map(days.map(day => [day.date, day.earlier]));
+}
+
+async function numberDives<Row extends Place>(
+  data: LocalData,
   rows: readonly Row[],
 ): Promise<Array<Row & {number: number}>> {
-  const dates = [...new Set(rows.map(row => row.date))].sort();
-  if (dates[0] === undefined) {
+  if (rows.length === 0) {
     return [];
   }
-  const [profile, days] = await Promise.all([
-    records.profile(),
-    db.query<{date: CalendarDate; earlier: number}>(
-      `SELECT date, (SELECT COUNT(*) FROM dives) - since AS earlier FROM (
-        SELECT date, SUM(COUNT(*)) OVER (ORDER BY date DESC) AS since
-        FROM dives WHERE date >= ? GROUP BY date
-      ) WHERE date IN (${marks(dates.length)})`,
-      [dates[0], ...dates],
-    ),
+  const [profile, earlier] = await Promise.all([
+    data.records.profile(),
+    countEarlierDives(data, [...new Set(rows.map(row => row.date))].sort()),
   ]);
-  const earlierByDate = new Map(days.map(day => [day.date, day.earlier]));
   const first = (profile.priorDiveCount ?? 0) + 1;
   return rows.map(row => ({
     ...row,
-    number: first + (earlierByDate.get(row.date) ?? 0) + row.dayOrder,
+    number: first + (earlier.get(row.date) ?? 0) + row.dayOrder,
   }));
 }
 

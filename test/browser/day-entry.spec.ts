@@ -126,12 +126,14 @@ test('a draft survives a killed app, until it is discarded', async ({
     .toHaveLength(1);
 
   await page.reload();
-  await press('Log a dive');
+  const reminder = page.getByRole('button', {name: 'Finish the day'});
+  await reminder.click();
   await expect(field('Site')).toHaveValue('Blue Corner');
   await expect(field('Max depth')).toHaveValue('27.5');
 
   await press('Close');
   await press('Discard');
+  await expect(reminder).toBeHidden();
   await press('Log a dive');
   await expect(field('Site')).toHaveValue('');
 });
@@ -155,6 +157,27 @@ test('saving opens an earlier dive that is unfinished, and saves nothing', async
     page.getByText('Enter a whole number, 1 to 600 min.'),
   ).toBeVisible();
   expect(await phone.query('SELECT id FROM dives')).toEqual([]);
+});
+
+test('a value added to the first dive afterwards reaches the later ones, and an empty dive is left out', async ({
+  phone,
+  page,
+}) => {
+  const {fill, fillDive, press, rows} = logbookOn(page);
+  await phone.signIn();
+  await press('Log a dive');
+  await fillDive('Blue Corner');
+  await press('Add another dive');
+  await fillDive('German Channel');
+  await press('Add another dive');
+  await page.getByRole('button', {name: '1 Blue Corner'}).click();
+  await fill({'Water temperature': '28'});
+  await press('Save 2 dives');
+
+  await expect(rows).toHaveCount(2);
+  expect(
+    await phone.query('SELECT water_temp_c AS celsius FROM dives'),
+  ).toEqual([{celsius: 28}, {celsius: 28}]);
 });
 
 test('a full disk shows an error and keeps the form', async ({phone, page}) => {

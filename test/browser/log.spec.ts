@@ -120,6 +120,9 @@ test('several dives change together, and keep what was not ticked', async ({
   await press('Select dives');
   await press('Select all');
   await press('Change');
+  await press('Close');
+  await expect(page.getByText('2 dives selected')).toBeVisible();
+  await press('Change');
   for (const name of ['Suit', 'Lead', 'Tags']) {
     await page.getByRole('checkbox', {name}).click();
   }
@@ -176,6 +179,50 @@ test('in imperial, limits are stated in feet and editing notes leaves 0.65 kg al
   await expect(page.getByRole('heading', {name: 'House Reef'})).toBeVisible();
   expect(await storedDives(phone)).toMatchObject([
     {leadKg: 0.65, waterTempC: 0, maxDepthM: 330, notes: 'Two turtles'},
+  ]);
+});
+
+test('“3,000” psi is three thousand, and mends the end pressure’s error', async ({
+  phone,
+  page,
+}) => {
+  const {fill, press, row} = logbookOn(page);
+  await phone.seed([newDive(), profile({units: 'imperial'})]);
+  await phone.signIn();
+  await row('House Reef').click();
+  await press('Edit dive');
+  await fill({'Start pressure': '300', 'End pressure': '700'});
+  await press('Save');
+  await expect(page.getByText('above the start pressure')).toBeVisible();
+
+  await fill({'Start pressure': '3,000'});
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await press('Save');
+  await expect(page.getByText('3000 psi')).toBeVisible();
+});
+
+test('a sync during an edit takes no typing away, and the save undoes none of the sync', async ({
+  phone,
+  page,
+}) => {
+  const {field, fill, press, row} = logbookOn(page);
+  const dive = newDive();
+  await phone.seed([dive]);
+  await phone.signIn();
+  await row('House Reef').click();
+  await press('Edit dive');
+  await fill({Notes: 'Two turtles', 'Max depth': '20'});
+
+  await phone.seed([
+    {...dive, create: {...dive.create, buddy: 'Jonas'}},
+    profile({units: 'imperial'}),
+  ]);
+  await phone.sync();
+  await expect(field('Max depth')).toHaveValue('66');
+  await press('Save');
+  await expect(page.getByRole('heading', {name: 'House Reef'})).toBeVisible();
+  expect(await storedDives(phone)).toMatchObject([
+    {buddy: 'Jonas', maxDepthM: 20, notes: 'Two turtles'},
   ]);
 });
 

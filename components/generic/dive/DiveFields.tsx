@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {LEAD_FEELS, WATER_TYPES} from '../../../models/dives/dive';
 import {SegmentField} from '../form/ChoiceField';
@@ -55,6 +56,7 @@ export function CarriedFields({
 }: DiveFormProps & {advice?: ReactElement}): ReactElement {
   const {t} = useTranslation();
   const field = useDiveField(form);
+  const suitType = useWatch({control: form.control, name: 'suitType'});
   return (
     <>
       <PlaceField form={form} kind="location" next="waterTempC" />
@@ -62,7 +64,7 @@ export function CarriedFields({
         <QuantityField
           {...field('waterTempC')}
           quantity="temperature"
-          next="suitThicknessMm"
+          next={suitType === 'none' ? 'leadKg' : 'suitThicknessMm'}
         />
         <SegmentField
           {...field('waterType')}

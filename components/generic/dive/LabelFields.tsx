@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import {type ReactElement, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -6,12 +7,13 @@ import {
   type LabelKind,
   splitLastName,
   splitNames,
+  withName,
+  withoutRepeats,
 } from '../../../models/dives/labels';
 import {MAX_NAME_LENGTH} from '../../../models/fields';
 import {suggestLabels} from '../../../services/logbook/label-service';
 import {Suggestions} from '../form/Suggestions';
-import {TextBox} from '../form/TextBox';
-import type {TextBoxProps} from '../form/TextBox';
+import {TextBox, type TextBoxProps} from '../form/TextBox';
 import {TextField} from '../form/TextField';
 import {type FieldProps, useField} from '../form/use-field';
 import {useLiveQuery} from '../hooks/use-live-query';
@@ -50,17 +52,19 @@ interface NamesProps extends TextBoxProps {
 
 /** Names parted by commas, with suggestions for the one being typed. */
 function NamesBox({kind, ...box}: NamesProps): ReactElement {
-  const {finished, last} = splitLastName(box.value);
+  const {last} = splitLastName(box.value);
+  const chosen = splitNames(box.value);
   const matches = useSuggestions(kind, last);
-  // Once the last name is a known one, a suggestion adds another.
-  const isLastFinished = matches.includes(last);
-  const chosen = isLastFinished ? [...finished, last] : finished;
-  const suggestions = useSuggestions(kind, isLastFinished ? '' : last);
+  // Once the last name is a known one, any other may follow it.
+  const others = useSuggestions(kind, matches.includes(last) ? '' : last);
   return (
     <TextBox autoCorrect={false} {...box}>
       <Suggestions
-        names={suggestions.filter(name => !chosen.includes(name))}
-        onPick={name => box.onChangeText([...chosen, name].join(', '))}
+        icon={Plus}
+        names={withoutRepeats([...matches, ...others]).filter(
+          name => !chosen.includes(name),
+        )}
+        onPick={name => box.onChangeText(withName(box.value, name))}
       />
     </TextBox>
   );

@@ -29,10 +29,18 @@ export function useDivePages(filter: DiveFilter): DivePages {
     select: flatten,
     placeholderData: keepPreviousData,
   });
-  // Cancelling a refresh for the next page would leave the earlier pages out of date.
-  return {
-    dives: data,
-    isOutdated: isPlaceholderData,
-    loadMore: () => fetchNextPage({cancelRefetch: false}),
-  };
+
+  async function loadMore(): Promise<void> {
+    // Cancelling a refresh would leave the earlier pages out of date, so the request waits its turn.
+    const after = await fetchNextPage({cancelRefetch: false});
+    if (
+      after.isSuccess &&
+      after.hasNextPage &&
+      after.data.length === data?.length
+    ) {
+      await loadMore();
+    }
+  }
+
+  return {dives: data, isOutdated: isPlaceholderData, loadMore};
 }

@@ -40,6 +40,9 @@ export const firstDay: Tour = async ({phone, page, t, button, shot}) => {
   await shot('day-disk-full');
   await button(t('actions.close')).click();
   await shot('day-leave');
+  await button(t('common.finishLater')).click();
+  await page.getByText(t('log.emptyTitle')).waitFor();
+  await shot('unsaved-day');
 };
 
 export const fullLogbook: Tour = async ({phone, page, t, button, shot}) => {
@@ -88,6 +91,7 @@ export const fullLogbook: Tour = async ({phone, page, t, button, shot}) => {
   await page.getByRole('checkbox').last().click();
   await shot('bulk-edit');
   await button(t('actions.close')).click();
+  await button(t('actions.cancel')).click();
 
   await button(t('log.browse')).click();
   await shot('browse');

@@ -59,6 +59,7 @@ export const common = {
     unstorableText: 'This holds a broken character. Type it again.',
     endBeforeStart: 'The end can’t be before the start.',
     inFuture: 'This date can’t be in the future.',
+    noRoomForTags: 'One of these dives has no room for so many tags.',
     endAboveStart: 'This can’t be above the start pressure.',
   },
   units: {

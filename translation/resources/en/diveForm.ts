@@ -25,6 +25,7 @@ export const diveForm = {
   saveDive: 'Save dive',
   saveDives_one: 'Save {{count}} dive',
   saveDives_other: 'Save {{count}} dives',
+  saved: 'Saved to your logbook.',
   otherTank: 'Another size',
   material: 'Material',
   otherGas: 'Other',

@@ -5,6 +5,7 @@ export const log = {
   emptyTitle: 'No dives yet',
   emptyBody:
     'Log today’s diving, or bring your logbook from another app or your dive computer.',
+  unsavedDay: 'Finish the day you started: {{date}}',
   search: 'Search dives',
   searchHint: 'Site, buddy, notes or tag',
   noResultsTitle: 'No dives found',
