@@ -1,10 +1,15 @@
 import type {ReactElement, ReactNode} from 'react';
-import {typeScale} from '../../stylesheets/tokens';
+import {type TextVariant, typeScale} from '../../stylesheets/tokens';
 import {Column} from './Layout';
 import {Text} from './Text';
 
-/** Anything longer would not fit half a panel at full size. */
-const FULL_SIZE_LETTERS = 7;
+/** The largest type in which the value fits half a panel. Words are wider than figures. */
+function variantFor(value: string): TextVariant {
+  if (value.length > 7) {
+    return 'subtitle';
+  }
+  return /\d/.test(value) ? 'figure' : 'title';
+}
 
 interface Props {
   label: string;
@@ -14,13 +19,16 @@ interface Props {
 
 /** A large labelled figure on a `DeepPanel`. */
 export function DeepFigure({label, value, children}: Props): ReactElement {
+  const variant = variantFor(value);
   return (
     <Column role="group" aria-label={label}>
       <Text variant="label" color="white">
         {label}
       </Text>
       <Text
-        variant={value.length > FULL_SIZE_LETTERS ? 'subtitle' : 'figure'}
+        variant={variant}
+        numberOfLines={variant === 'subtitle' ? 2 : 1}
+        adjustsFontSizeToFit
         color="white"
         maxFontSizeMultiplier={1.2}
         style={{lineHeight: typeScale.figure.lineHeight}}>
