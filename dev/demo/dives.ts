@@ -68,7 +68,22 @@ export function earlierHolidays(today: CalendarDate): Holiday[] {
       ...usual,
       place: PLACES.lanzarote,
       firstDay: `${lastYear - 4}-12-05`,
-      diveCount: 8,
+      diveCount: 2,
+      buddies: ['Jonas'],
+      // So that the calculator opens on a suit that this diver's log has moved up.
+      always: {
+        ...STEEL,
+        waterTempC: 22,
+        suitThicknessMm: 5,
+        leadKg: 4,
+        comfort: 'cold',
+      },
+    },
+    {
+      ...usual,
+      place: PLACES.lanzarote,
+      firstDay: `${lastYear - 4}-12-06`,
+      diveCount: 6,
       buddies: ['Jonas', 'Inès'],
       always: STEEL,
     },
