@@ -10,6 +10,7 @@ import {Dialog} from '../generic/Dialog';
 import {useLiveQuery} from '../generic/hooks/use-live-query';
 import {IconTile} from '../generic/IconTile';
 import {ListRow} from '../generic/ListRow';
+import {useToast} from '../generic/Toast';
 import {describeUnsynced} from './unsynced';
 
 interface Props {
@@ -20,7 +21,11 @@ interface Props {
 function SignOutDialog({isSyncing, onCancel}: Props): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const leave = useMutation({mutationFn: () => dispatch(signOut())});
+  const toast = useToast();
+  const leave = useMutation({
+    mutationFn: () => dispatch(signOut()).unwrap(),
+    onError: () => toast({tone: 'red', message: t('more.signOut.failed')}),
+  });
   const unsynced = useLiveQuery({
     key: ['unsynced'],
     topics: ['outbox', 'photoFile'],
@@ -29,26 +34,26 @@ function SignOutDialog({isSyncing, onCancel}: Props): ReactElement {
       ...((await readDayDraft(data)) ? [t('more.signOut.draft')] : []),
     ],
   });
-  const stage =
-    isSyncing || !unsynced
-      ? 'syncing'
-      : unsynced.length > 0
-        ? 'unsynced'
-        : 'safe';
-  const wouldLoseWork = stage === 'unsynced';
+  const isChecking = isSyncing || !unsynced;
+  const losses = isChecking ? [] : unsynced;
+  const wouldLoseWork = losses.length > 0;
+  const verdict = wouldLoseWork ? 'unsynced' : 'safe';
   return (
     <Dialog
       title={t(
         wouldLoseWork ? 'more.signOut.warningTitle' : 'more.signOut.title',
       )}
-      body={t(`more.signOut.${stage}`, {things: unsynced?.join(', ') ?? ''})}
+      body={[
+        t(`more.signOut.${isChecking ? 'syncing' : verdict}`),
+        ...losses.map(loss => `• ${loss}`),
+      ].join('\n')}
       actions={[
         {
           kind: wouldLoseWork ? 'danger' : 'primary',
           label: t(
             wouldLoseWork ? 'more.signOut.anyway' : 'more.signOut.action',
           ),
-          busy: stage === 'syncing' || leave.isPending,
+          busy: isChecking || leave.isPending,
           onPress: leave.mutate,
         },
       ]}

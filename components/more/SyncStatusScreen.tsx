@@ -1,10 +1,7 @@
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {RecordType} from '../../models/sync/record-types';
-import type {RefusedRecord} from '../../services/sync/queue-status';
 import {useAccount, useAppSelector} from '../../store/hooks';
 import {Button} from '../generic/Button';
 import {useFormat} from '../generic/hooks/use-format';
@@ -15,45 +12,9 @@ import {PageTitle} from '../generic/PageTitle';
 import {Screen} from '../generic/Screen';
 import {Section} from '../generic/Section';
 import {Text} from '../generic/Text';
-import {useAppNavigation} from '../routes';
+import {RefusedRow} from './RefusedRow';
 import {describeWaiting} from './unsynced';
 import {useSyncSummary} from './use-sync-summary';
-
-const REASONS = {
-  invalid_record: 'unreadable',
-  unknown_type: 'unreadable',
-  duplicate_id: 'unreadable',
-  invalid_field: 'invalidField',
-  record_too_large: 'tooLarge',
-  stamp_in_future: 'clock',
-  account_full: 'accountFull',
-} as const satisfies Record<RefusedRecord['code'], string>;
-
-function RefusedRow({
-  record: {type, id, code},
-}: {
-  record: RefusedRecord;
-}): ReactElement {
-  const {t} = useTranslation();
-  const {navigate} = useAppNavigation();
-  const editors: Partial<Record<RecordType, () => void>> = {
-    dive: () => navigate('DiveEdit', {diveId: id}),
-    gear: () => navigate('GearForm', {gearId: id}),
-    certification: () => navigate('CertificationForm', {certificationId: id}),
-    insurance: () => navigate('InsuranceForm', {insuranceId: id}),
-    trip: () => navigate('TripForm', {tripId: id}),
-    profile: () => navigate('Profile'),
-  };
-  return (
-    <ListRow
-      leading={<IconTile icon={CloudAlert} tone="red" />}
-      title={t(`more.sync.counts.${type}`, {count: 1})}
-      // A newer server may have reasons that this release does not know.
-      subtitle={t(`more.sync.reasons.${REASONS[code] ?? 'unreadable'}`)}
-      onPress={editors[type]}
-    />
-  );
-}
 
 export function SyncStatusScreen(): ReactElement {
   const {t} = useTranslation();
@@ -92,7 +53,7 @@ export function SyncStatusScreen(): ReactElement {
         <Section
           title={t('more.sync.refusedCount', {count: queue.refusedCount})}>
           {queue.refused.map(record => (
-            <RefusedRow key={record.id} record={record} />
+            <RefusedRow key={record.id} {...record} />
           ))}
         </Section>
       )}

@@ -7,7 +7,7 @@ export const more = {
   notifications: 'Notifications',
   notificationsHint: '30 and 7 days before your insurance ends',
   notificationsBlocked:
-    'Blocked in your phone’s settings. Cards still warns you.',
+    'Blocked in your phone’s settings. You still get a warning in the app.',
   data: 'Your data',
   export: 'Export CSV',
   account: 'App and account',
@@ -37,11 +37,11 @@ export const more = {
       phone: 'Phone',
       nationality: 'Nationality',
       emergencyName: 'Emergency contact',
-      emergencyPhone: 'Their phone',
+      emergencyPhone: 'Emergency contact’s phone',
       medicalOn: 'Last dive medical',
       priorDiveCount: 'Number of dives',
-      priorDeepestM: 'Deepest',
-      priorLastDiveOn: 'Last one',
+      priorDeepestM: 'Deepest dive',
+      priorLastDiveOn: 'Last dive',
     },
   },
   sync: {
@@ -61,7 +61,7 @@ export const more = {
       synced: 'Everything is synced',
     },
     counts: {
-      profile: 'Your profile',
+      profile: 'Profile and settings',
       dive_one: '{{count, number}} dive',
       dive_other: '{{count, number}} dives',
       photo_one: '{{count, number}} photo',
@@ -99,8 +99,9 @@ export const more = {
     syncing: 'Syncing first, so that nothing is lost…',
     safe: 'Everything is in your account. It is cleared from this phone, and comes back when you sign in.',
     unsynced:
-      'Only on this phone: {{things}}. Signing out now erases these changes for good.',
-    draft: 'a day that you have not saved',
+      'These changes are only on this phone. Signing out now erases them for good.',
+    draft: 'A day of dives that you haven’t saved',
+    failed: 'Couldn’t sign out. Try again.',
   },
   deleteAccount: {
     title: 'Delete account',
