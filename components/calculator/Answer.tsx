@@ -1,109 +1,104 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import type {Advice} from '../../models/advice';
-import {distinctPersonalLead} from '../../models/advice/lead';
-import {PAGE_MARGIN, radius, space} from '../../stylesheets/tokens';
-import {themedStyles} from '../../stylesheets/use-theme';
+import type {CalculatorInputs} from '../../models/advice/calculator';
+import {joinFacts} from '../../translation/formatter';
 import {DeepFigure} from '../generic/DeepFigure';
-import {DeepPanel} from '../generic/DeepPanel';
 import {useFormat} from '../generic/hooks/use-format';
-import {SideBySide} from '../generic/Layout';
+import {Column, SideBySide} from '../generic/Layout';
 import {Text} from '../generic/Text';
+import {Touchable} from '../generic/Touchable';
 import {useAppNavigation} from '../routes';
-import {PanelLink} from './PanelLink';
+import {AmountLine} from './AmountLine';
+import {PanelLink, PanelNote} from './PanelText';
+import {figuresOf} from './wording';
 
-const NO_ANSWER = '–';
-
-function Note({children}: {children: string}): ReactElement {
+function AddWeight(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
   return (
-    <Text variant="secondary" color="white" maxFontSizeMultiplier={1.2}>
-      {children}
-    </Text>
+    <Column>
+      <Text variant="label" color="white">
+        {t('advice.startingLead')}
+      </Text>
+      <Touchable
+        onPress={() => navigation.navigate('Profile', {section: 'body'})}>
+        <PanelLink>{t('advice.addWeight')}</PanelLink>
+      </Touchable>
+    </Column>
   );
 }
 
-function SuitFigure({advice}: {advice: Advice | null}): ReactElement {
+function LeadFromLog({advice}: {advice: Advice}): ReactElement | null {
   const {t} = useTranslation();
   const format = useFormat();
-  if (!advice) {
-    return <DeepFigure label={t('advice.suit')} value={NO_ANSWER} />;
+  const {loggedLeadKg, loggedDiveCount, personalLeadKg} = advice;
+  if (loggedLeadKg === null && personalLeadKg === null) {
+    return null;
   }
-  const {suggestedStep, baseStep} = advice;
   return (
-    <DeepFigure label={t('advice.suit')} value={format.suitStep(suggestedStep)}>
-      {suggestedStep === 'semidry' && (
-        <Note>{format.suggestedSuit(suggestedStep)}</Note>
+    <Column>
+      {loggedLeadKg !== null && (
+        <AmountLine
+          color="white"
+          label={t('advice.loggedWeight', {count: loggedDiveCount})}
+          amount={format.advisedLead(loggedLeadKg)}
+        />
       )}
-      <Note>
-        {suggestedStep === baseStep
-          ? t('advice.isStandard')
-          : t('advice.standardIs', {suit: format.suitStep(baseStep)})}
-      </Note>
-    </DeepFigure>
+      {personalLeadKg !== null && (
+        <AmountLine
+          color="white"
+          label={t('advice.personal')}
+          amount={format.advisedLead(personalLeadKg)}
+        />
+      )}
+    </Column>
   );
 }
 
 interface Props {
   advice: Advice | null;
+  waterType?: CalculatorInputs['waterType'];
   lacksWeight: boolean;
 }
 
-function LeadFigure({advice, lacksWeight}: Props): ReactElement {
+export function Answer({advice, waterType, lacksWeight}: Props): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  const navigation = useAppNavigation();
-  const [starting, logged, personal] = [
-    advice?.leadKg,
-    advice?.loggedLeadKg,
-    advice && distinctPersonalLead(advice),
-  ].map(kg => (typeof kg === 'number' ? format.advisedLead(kg) : null));
+  const {suit, lead} = figuresOf(format, advice);
   return (
-    <DeepFigure label={t('advice.startingLead')} value={starting ?? NO_ANSWER}>
-      {lacksWeight && (
-        <PanelLink
-          label={t('advice.addWeight')}
-          onPress={() => navigation.navigate('Profile', {section: 'body'})}
-        />
-      )}
-      {advice && logged && (
-        <Note>
-          {t('advice.loggedWeight', {
-            lead: logged,
-            count: advice.loggedDiveCount,
-          })}
-        </Note>
-      )}
-      {personal && <Note>{t('advice.forThisKit', {lead: personal})}</Note>}
-    </DeepFigure>
+    <Column gap="md" aria-live="polite">
+      <SideBySide>
+        <DeepFigure label={t('advice.suit')} value={suit}>
+          {advice?.suggestedStep === 'semidry' && (
+            <PanelNote>{t('advice.orDrysuit')}</PanelNote>
+          )}
+          {advice && (
+            <PanelNote>
+              {advice.suggestedStep === advice.baseStep
+                ? t('advice.isStandard')
+                : t('advice.standardIs', {
+                    suit: format.suitStep(advice.baseStep),
+                  })}
+            </PanelNote>
+          )}
+        </DeepFigure>
+        {lacksWeight ? (
+          <AddWeight />
+        ) : (
+          <DeepFigure label={t('advice.startingLead')} value={lead}>
+            {advice && (
+              <PanelNote>
+                {joinFacts(
+                  format.suitStep(advice.leadStep),
+                  waterType && t(`dive.waters.${waterType}`),
+                )}
+              </PanelNote>
+            )}
+          </DeepFigure>
+        )}
+      </SideBySide>
+      {advice && <LeadFromLog advice={advice} />}
+    </Column>
   );
 }
-
-/** The two figures, which stay at the top while the inputs scroll under them. */
-export function Answer(props: Props): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.frame}>
-      <View style={styles.backing} />
-      <DeepPanel aria-live="polite">
-        <SideBySide>
-          <SuitFigure advice={props.advice} />
-          <LeadFigure {...props} />
-        </SideBySide>
-      </DeepPanel>
-    </View>
-  );
-}
-
-const useStyles = themedStyles(theme => ({
-  // The padding keeps the panel clear of the header's wave once it sticks.
-  frame: {marginTop: -space.lg, paddingTop: space.md},
-  backing: {
-    position: 'absolute',
-    top: 0,
-    left: -PAGE_MARGIN,
-    right: -PAGE_MARGIN,
-    bottom: radius.card,
-    backgroundColor: theme.page,
-  },
-}));

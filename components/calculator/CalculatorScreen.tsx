@@ -1,58 +1,56 @@
-import Plus from 'lucide-react-native/icons/plus';
-import {type ReactElement, useEffect} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {type Advice, advise} from '../../models/advice';
+import {StyleSheet} from 'react-native';
+import {adviseFromDigest} from '../../models/advice';
 import {
   answerableInputs,
-  type CalculatorInputs,
   calculatorSchema,
+  kitToWear,
   OPENING_INPUTS,
 } from '../../models/advice/calculator';
-import type {LoggedDive} from '../../models/advice/question';
-import {SUIT_OF_STEP} from '../../models/advice/steps';
-import {pick} from '../../models/collections';
-import type {DiveData} from '../../models/dives/dive';
+import type {Digest} from '../../models/advice/question';
+import {isPresent, pick} from '../../models/collections';
 import type {Profile} from '../../models/profile';
-import {type UnitSystem, wearableLeadKg} from '../../models/units';
-import {readTeachingDives} from '../../services/advice-service';
+import {readDigest} from '../../services/advice-service';
 import {Absent} from '../generic/Absent';
 import {Button} from '../generic/Button';
+import {DeepPanel} from '../generic/DeepPanel';
 import {useSchemaForm} from '../generic/form/use-schema-form';
 import {useFormat} from '../generic/hooks/use-format';
 import {useLiveQuery, useProfile} from '../generic/hooks/use-live-query';
+import {SideBySide} from '../generic/Layout';
 import {PageTitle} from '../generic/PageTitle';
 import {Screen} from '../generic/Screen';
 import {type RouteProps, useAppNavigation} from '../routes';
 import {Answer} from './Answer';
+import {AnswerBar} from './AnswerBar';
+import {CitedDives} from './CitedDives';
 import {ComfortSection} from './ComfortSection';
 import {Inputs} from './Inputs';
 import {LeadSection} from './LeadSection';
 import {RateDives} from './RateDives';
 import {SuitNotes} from './SuitNotes';
+import {TemperatureStepper} from './TemperatureStepper';
+import {WeightCheck} from './WeightCheck';
 import {WhyLine} from './WhyLine';
 
-function kitOf(
-  inputs: CalculatorInputs,
-  {leadStep, leadKg}: Advice,
-  units: UnitSystem,
-): Partial<DiveData> {
-  return {
-    ...pick(inputs, ['waterTempC', 'waterType', 'tankMaterial', 'tankLitres']),
-    ...SUIT_OF_STEP[leadStep],
-    leadKg: leadKg === null ? null : wearableLeadKg(leadKg, units),
-  };
-}
+const CONDITIONS = [
+  'waterTempC',
+  'waterType',
+  'tankMaterial',
+  'tankLitres',
+] as const;
 
 interface Props {
   profile: Profile;
-  dives: LoggedDive[];
+  digest: Digest;
   waterTempC?: number;
 }
 
 function Calculator({
   profile,
-  dives,
+  digest,
   waterTempC = OPENING_INPUTS.waterTempC,
 }: Props): ReactElement {
   const {t} = useTranslation();
@@ -66,7 +64,9 @@ function Calculator({
   );
   const typed = useWatch({control: form.control});
   const inputs = answerableInputs(typed);
-  const advice = inputs && advise(inputs, dives);
+  const advice = inputs && adviseFromDigest(inputs, digest);
+  const dives = digest.byTemperature;
+  const [answerY, setAnswerY] = useState(0);
 
   // The diver may come back from adding these to their profile.
   useEffect(() => {
@@ -75,29 +75,52 @@ function Calculator({
     form.clearErrors(['bodyWeightKg', 'heightCm']);
   }, [form, bodyWeightKg, heightCm]);
 
+  function logDive(): void {
+    if (inputs && advice) {
+      navigation.navigate('DayEntry', {
+        kit: {...pick(inputs, CONDITIONS), ...kitToWear(advice, units)},
+      });
+    }
+  }
+
+  const bar = inputs && advice && (
+    <AnswerBar advice={advice} waterTempC={inputs.waterTempC} />
+  );
   return (
-    <Screen stickyIndex={1}>
+    <Screen pinned={{fromY: answerY, content: bar}}>
       <PageTitle title={t('log.calculator')} />
-      <Answer
-        advice={advice}
-        lacksWeight={(typed.bodyWeightKg ?? null) === null}
-      />
-      <WhyLine advice={advice} dives={dives} />
-      <Inputs form={form} profile={profile} />
-      {inputs && advice && <SuitNotes advice={advice} inputs={inputs} />}
-      {inputs && (
-        <ComfortSection waterTempC={inputs.waterTempC} dives={dives} />
-      )}
-      {inputs && <RateDives waterTempC={inputs.waterTempC} dives={dives} />}
-      {advice && <LeadSection advice={advice} />}
-      {inputs && advice && (
-        <Button
-          icon={Plus}
-          label={t('advice.logWithKit')}
-          onPress={() =>
-            navigation.navigate('DayEntry', {kit: kitOf(inputs, advice, units)})
-          }
+      {/* Above the answer, whose height would otherwise move the buttons between taps. */}
+      <TemperatureStepper form={form} />
+      <DeepPanel onLayout={({nativeEvent}) => setAnswerY(nativeEvent.layout.y)}>
+        <Answer
+          advice={advice}
+          waterType={inputs?.waterType}
+          lacksWeight={!isPresent(typed.bodyWeightKg)}
         />
+        <WhyLine advice={advice} dives={dives} />
+      </DeepPanel>
+      <SideBySide>
+        <WeightCheck style={styles.action} />
+        <Button
+          label={t('advice.logWithKit')}
+          disabled={!advice}
+          onPress={logDive}
+          style={styles.action}
+        />
+      </SideBySide>
+      <Inputs form={form} profile={profile} />
+      {inputs && advice && (
+        <>
+          <SuitNotes advice={advice} inputs={inputs} />
+          <ComfortSection
+            waterTempC={inputs.waterTempC}
+            dives={dives}
+            onPick={picked => form.setValue('waterTempC', picked)}
+          />
+          <CitedDives advice={advice} />
+          <RateDives waterTempC={inputs.waterTempC} dives={dives} />
+          <LeadSection advice={advice} />
+        </>
       )}
     </Screen>
   );
@@ -107,18 +130,20 @@ export function CalculatorScreen({
   route,
 }: RouteProps<'Calculator'>): ReactElement {
   const profile = useProfile();
-  const dives = useLiveQuery({
-    key: ['teachingDives'],
+  const digest = useLiveQuery({
+    key: ['adviceDigest'],
     topics: ['dive'],
-    read: readTeachingDives,
+    read: readDigest,
   });
-  return profile && dives ? (
+  return profile && digest ? (
     <Calculator
       profile={profile}
-      dives={dives}
+      digest={digest}
       waterTempC={route.params?.waterTempC}
     />
   ) : (
     <Absent />
   );
 }
+
+const styles = StyleSheet.create({action: {flexGrow: 1}});

@@ -1,8 +1,11 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {type GestureResponderEvent, StyleSheet, View} from 'react-native';
 import Svg, {Line, Rect, Text as SvgText} from 'react-native-svg';
-import type {ComfortPoint} from '../../models/advice/comfort-chart';
+import {
+  type ComfortPoint,
+  nearestWholeDegree,
+} from '../../models/advice/comfort-chart';
 import {SUIT_STEPS} from '../../models/advice/steps';
 import {WINDOW_C} from '../../models/advice/suit';
 import {COMFORTS} from '../../models/dives/dive';
@@ -43,9 +46,14 @@ function ticksOver({min, max}: Range, unit: Unit): number[] {
 interface Props {
   points: readonly ComfortPoint[];
   waterTempC: number;
+  onPick: (waterTempC: number) => void;
 }
 
-export function ComfortChart({points, waterTempC}: Props): ReactElement {
+export function ComfortChart({
+  points,
+  waterTempC,
+  onPick,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const theme = useTheme();
   const format = useFormat();
@@ -58,12 +66,16 @@ export function ComfortChart({points, waterTempC}: Props): ReactElement {
     ...points.map(point => point.celsius),
   ];
   const range = {min: Math.min(...covered), max: Math.max(...covered)};
+  const degreeWidth = Math.max(1, width - 2 * INSET) / (range.max - range.min);
   const xOf = (celsius: number): number =>
-    INSET +
-    ((celsius - range.min) / (range.max - range.min)) *
-      Math.max(0, width - 2 * INSET);
+    INSET + (celsius - range.min) * degreeWidth;
   const yOf = (row: number): number => (row + 0.5) * ROW_HEIGHT;
   const windowStart = xOf(waterTempC - WINDOW_C);
+
+  function pick({nativeEvent}: GestureResponderEvent): void {
+    const celsius = range.min + (nativeEvent.locationX - INSET) / degreeWidth;
+    onPick(nearestWholeDegree(celsius, format.units));
+  }
 
   return (
     <View
@@ -85,6 +97,9 @@ export function ComfortChart({points, waterTempC}: Props): ReactElement {
       </Column>
       <Column
         fill
+        style={styles.plot}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={pick}
         onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
         <Svg width={width} height={PLOT_HEIGHT + AXIS_HEIGHT}>
           <Rect
@@ -136,5 +151,6 @@ export function ComfortChart({points, waterTempC}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   chart: {flexDirection: 'row', gap: space.sm},
+  plot: {pointerEvents: 'box-only'},
   rowLabel: {lineHeight: ROW_HEIGHT},
 });

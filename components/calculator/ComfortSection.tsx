@@ -2,13 +2,12 @@ import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import Svg from 'react-native-svg';
 import {comfortPoints, tallyWindow} from '../../models/advice/comfort-chart';
-import type {LoggedDive} from '../../models/advice/question';
+import type {DiveGroup} from '../../models/advice/question';
 import {ratedDives, WINDOW_C} from '../../models/advice/suit';
 import {COMFORTS} from '../../models/dives/dive';
 import {joinFacts} from '../../translation/formatter';
-import {Facts} from '../generic/Facts';
 import {useFormat} from '../generic/hooks/use-format';
-import {Panel, Row} from '../generic/Layout';
+import {Column, Panel, Row} from '../generic/Layout';
 import {Section} from '../generic/Section';
 import {Text} from '../generic/Text';
 import {ComfortChart} from './ComfortChart';
@@ -34,11 +33,16 @@ function Legend(): ReactElement {
 
 interface Props {
   waterTempC: number;
-  dives: readonly LoggedDive[];
+  dives: readonly DiveGroup[];
+  onPick: (waterTempC: number) => void;
 }
 
 /** The chart, and its shaded window again in words. */
-export function ComfortSection({waterTempC, dives}: Props): ReactElement {
+export function ComfortSection({
+  waterTempC,
+  dives,
+  onPick,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const rated = useMemo(() => ratedDives(dives), [dives]);
@@ -51,7 +55,10 @@ export function ComfortSection({waterTempC, dives}: Props): ReactElement {
   return (
     <Section title={t('advice.comfort')} gap="sm">
       <Legend />
-      <ComfortChart points={points} waterTempC={waterTempC} />
+      <ComfortChart points={points} waterTempC={waterTempC} onPick={onPick} />
+      <Text variant="secondary" color="quiet">
+        {t('advice.chartHint')}
+      </Text>
       <Panel>
         <Text variant="secondary" color="quiet">
           {t(
@@ -59,18 +66,24 @@ export function ComfortSection({waterTempC, dives}: Props): ReactElement {
             window,
           )}
         </Text>
-        <Facts
-          facts={tallies.map(tally => ({
-            label: format.suitStep(tally.step),
-            value: joinFacts(
-              ...COMFORTS.map(
-                comfort =>
-                  tally[comfort] > 0 &&
-                  t(`advice.times.${comfort}`, {times: tally[comfort]}),
-              ),
-            ),
-          }))}
-        />
+        {tallies.map(tally => (
+          <Row key={tally.step} gap="md">
+            <Text variant="label" color="action">
+              {format.suitStep(tally.step)}
+            </Text>
+            <Column fill>
+              <Text variant="label" align="right">
+                {joinFacts(
+                  ...COMFORTS.map(
+                    comfort =>
+                      tally[comfort] > 0 &&
+                      t(`advice.times.${comfort}`, {times: tally[comfort]}),
+                  ),
+                )}
+              </Text>
+            </Column>
+          </Row>
+        ))}
       </Panel>
     </Section>
   );

@@ -1,21 +1,16 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import Save from 'lucide-react-native/icons/save';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {
   type CalculatorInputs,
   calculatorSchema,
-  OPENING_INPUTS,
 } from '../../models/advice/calculator';
 import {SUIT_STEPS} from '../../models/advice/steps';
+import {isPresent} from '../../models/collections';
 import {WATER_TYPES} from '../../models/dives/dive';
 import {type Profile, PROFILE_ID} from '../../models/profile';
 import {changedFields} from '../../models/sync/edits';
-import {stepValue} from '../../models/units';
-import {space, typeScale} from '../../stylesheets/tokens';
 import {Button} from '../generic/Button';
 import {TankFields} from '../generic/dive/TankFields';
 import {ChoiceField, SegmentField} from '../generic/form/ChoiceField';
@@ -24,57 +19,13 @@ import {QuantityField} from '../generic/form/NumberField';
 import type {Form} from '../generic/form/use-schema-form';
 import {useFormat} from '../generic/hooks/use-format';
 import {useSave} from '../generic/hooks/use-save';
-import {IconButton} from '../generic/IconButton';
-import {Column, Row, SideBySide} from '../generic/Layout';
+import {Column, SideBySide} from '../generic/Layout';
 
 const bodySchema = calculatorSchema.pick({bodyWeightKg: true, heightCm: true});
 
 interface Props {
   form: Form<CalculatorInputs>;
   profile: Profile;
-}
-
-function TemperatureStepper({form}: Pick<Props, 'form'>): ReactElement {
-  const {t} = useTranslation();
-  const {units} = useFormat();
-
-  function step(by: 1 | -1): void {
-    const current = calculatorSchema.shape.waterTempC.safeParse(
-      form.getValues('waterTempC'),
-    ).data;
-    form.setValue(
-      'waterTempC',
-      stepValue('temperature', current ?? OPENING_INPUTS.waterTempC, by, units),
-      {shouldValidate: true},
-    );
-  }
-
-  return (
-    <View style={styles.stepper}>
-      <Column fill>
-        <QuantityField
-          form={form}
-          name="waterTempC"
-          label={t('dive.fields.waterTempC')}
-          quantity="temperature"
-        />
-      </Column>
-      <Row style={styles.besideTheBox}>
-        <IconButton
-          filled
-          icon={Minus}
-          label={t('advice.colder')}
-          onPress={() => step(-1)}
-        />
-        <IconButton
-          filled
-          icon={Plus}
-          label={t('advice.warmer')}
-          onPress={() => step(1)}
-        />
-      </Row>
-    </View>
-  );
 }
 
 function SaveBodyOffer({form, profile}: Props): ReactElement | null {
@@ -102,8 +53,11 @@ function SaveBodyOffer({form, profile}: Props): ReactElement | null {
 export function Inputs({form, profile}: Props): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  const hasWeight =
-    (useWatch({control: form.control, name: 'bodyWeightKg'}) ?? null) !== null;
+  const hasWeight = useWatch({
+    control: form.control,
+    name: 'bodyWeightKg',
+    compute: isPresent,
+  });
   const suits = [
     {value: null, label: t('advice.suggestedSuit')},
     ...SUIT_STEPS.map(value => ({
@@ -114,7 +68,6 @@ export function Inputs({form, profile}: Props): ReactElement {
   ];
   return (
     <Column gap="md">
-      <TemperatureStepper form={form} />
       <SideBySide>
         <SegmentField
           form={form}
@@ -152,8 +105,3 @@ export function Inputs({form, profile}: Props): ReactElement {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  stepper: {flexDirection: 'row', alignItems: 'flex-start', gap: space.md},
-  besideTheBox: {marginTop: typeScale.label.lineHeight + space.xs},
-});

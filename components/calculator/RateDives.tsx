@@ -1,8 +1,11 @@
-import type {ReactElement} from 'react';
+import Undo from 'lucide-react-native/icons/undo-2';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {unratedDiveIds} from '../../models/advice/comfort-chart';
-import type {LoggedDive} from '../../models/advice/question';
+import {unratedDives} from '../../models/advice/comfort-chart';
+import type {DiveGroup, LoggedDive} from '../../models/advice/question';
+import type {Comfort} from '../../models/dives/dive';
 import {joinFacts} from '../../translation/formatter';
+import {Button} from '../generic/Button';
 import {comfortOptions} from '../generic/dive/comfort';
 import {useFormat} from '../generic/hooks/use-format';
 import {useSave} from '../generic/hooks/use-save';
@@ -10,54 +13,80 @@ import {Column} from '../generic/Layout';
 import {Section} from '../generic/Section';
 import {Segments} from '../generic/Segments';
 import {Text} from '../generic/Text';
-import {circumstancesOf} from './circumstances';
-import {useDiveSummaries} from './use-dive-summaries';
+import {useDiveSummary} from './use-dive-summary';
+import {circumstancesOf, nameOf} from './wording';
 
 const SHOWN_AT_ONCE = 2;
 
+interface DiveProps {
+  dive: LoggedDive;
+  onRate: (comfort: Comfort) => void;
+}
+
+function UnratedDive({dive, onRate}: DiveProps): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const summary = useDiveSummary(dive.id);
+  const name = nameOf(format, summary);
+  const {suit, temperature} = circumstancesOf(format, dive);
+  return (
+    <Column gap="xs">
+      <Text weight="semibold">{name}</Text>
+      <Text variant="secondary" color="quiet">
+        {joinFacts(temperature, suit, summary && format.date(summary.date))}
+      </Text>
+      <Segments
+        label={name}
+        options={comfortOptions(t)}
+        value={null}
+        onChange={onRate}
+      />
+    </Column>
+  );
+}
+
 interface Props {
   waterTempC: number;
-  dives: readonly LoggedDive[];
+  dives: readonly DiveGroup[];
 }
 
 /** Lets an imported logbook start teaching: each tap rates one dive and brings up the next. */
 export function RateDives({waterTempC, dives}: Props): ReactElement | null {
   const {t} = useTranslation();
-  const format = useFormat();
   const save = useSave();
-  const unratedIds = unratedDiveIds(waterTempC, dives);
-  const shown = useDiveSummaries(unratedIds.slice(0, SHOWN_AT_ONCE));
-  if (unratedIds.length === 0) {
+  // A rated dive leaves the list, so a slip of the thumb needs a way back.
+  const [lastRatedId, setLastRatedId] = useState<string | null>(null);
+  const {nearest, count} = unratedDives(waterTempC, dives);
+  if (count === 0 && lastRatedId === null) {
     return null;
   }
+
+  async function rate(id: string, comfort: Comfort | null): Promise<void> {
+    if (await save([{type: 'dive', id, update: {comfort}}])) {
+      setLastRatedId(comfort && id);
+    }
+  }
+
   return (
     <Section title={t('advice.rateTitle')} gap="md">
       <Text variant="secondary" color="quiet">
-        {t('advice.unrated', {count: unratedIds.length})}
+        {count > 0 ? t('advice.unrated', {count}) : t('advice.allRated')}
       </Text>
-      {shown.map(({id, number, site, date}) => {
-        const name = joinFacts(t('dive.numbered', {number}), site);
-        const {suit, temperature} = circumstancesOf(
-          format,
-          dives.find(dive => dive.id === id),
-        );
-        return (
-          <Column key={id} gap="xs">
-            <Text weight="semibold">{name}</Text>
-            <Text variant="secondary" color="quiet">
-              {joinFacts(format.date(date), temperature, suit)}
-            </Text>
-            <Segments
-              label={name}
-              options={comfortOptions(t)}
-              value={null}
-              onChange={comfort =>
-                save([{type: 'dive', id, update: {comfort}}])
-              }
-            />
-          </Column>
-        );
-      })}
+      {nearest.slice(0, SHOWN_AT_ONCE).map(dive => (
+        <UnratedDive
+          key={dive.id}
+          dive={dive}
+          onRate={comfort => rate(dive.id, comfort)}
+        />
+      ))}
+      {lastRatedId !== null && (
+        <Button
+          kind="plain"
+          icon={Undo}
+          label={t('advice.undoRating')}
+          onPress={() => rate(lastRatedId, null)}
+        />
+      )}
     </Section>
   );
 }

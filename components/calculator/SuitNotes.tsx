@@ -6,8 +6,6 @@ import type {CalculatorInputs} from '../../models/advice/calculator';
 import {warmthToSpare} from '../../models/advice/steps';
 import {roughSuitSize} from '../../models/advice/suit-size';
 import {ownedWetsuits} from '../../models/gear/inventory';
-import {Disclosure} from '../generic/Disclosure';
-import {DiveRow} from '../generic/dive/DiveRow';
 import {GearPictogram} from '../generic/GearPictogram';
 import {useFormat} from '../generic/hooks/use-format';
 import {useLiveQuery} from '../generic/hooks/use-live-query';
@@ -15,26 +13,15 @@ import {IconTile} from '../generic/IconTile';
 import {Column} from '../generic/Layout';
 import {ListRow} from '../generic/ListRow';
 import {useAppNavigation} from '../routes';
-import {useDiveSummaries} from './use-dive-summaries';
-
-function CitedDives({diveIds}: {diveIds: readonly string[]}): ReactElement {
-  return (
-    <Column>
-      {useDiveSummaries(diveIds).map(dive => (
-        <DiveRow key={dive.id} dive={dive} showsDate />
-      ))}
-    </Column>
-  );
-}
 
 interface Props {
   advice: Advice;
   inputs: CalculatorInputs;
 }
 
-/** Which suit to pack or rent, and the rest of the evidence for it. */
+/** Which suit to pack or rent. */
 export function SuitNotes({
-  advice: {suggestedStep, citedDiveIds},
+  advice: {suggestedStep},
   inputs: {bodyWeightKg, heightCm},
 }: Props): ReactElement | null {
   const {t} = useTranslation();
@@ -53,8 +40,7 @@ export function SuitNotes({
     bodyWeightKg !== null && heightCm !== null
       ? roughSuitSize(bodyWeightKg, heightCm)
       : null;
-  const hasMoreDives = citedDiveIds.length > 1;
-  if (!owned && !size && !hasMoreDives) {
+  if (!owned && !size) {
     return null;
   }
   return (
@@ -73,12 +59,6 @@ export function SuitNotes({
           title={t('advice.rentalSize', {size})}
           subtitle={t('advice.rentalSizeHint')}
         />
-      )}
-      {hasMoreDives && (
-        <Disclosure
-          title={t('advice.citedDives', {count: citedDiveIds.length})}>
-          <CitedDives diveIds={citedDiveIds} />
-        </Disclosure>
       )}
     </Column>
   );

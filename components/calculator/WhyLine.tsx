@@ -1,111 +1,112 @@
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {Advice} from '../../models/advice';
 import type {LoggedDive} from '../../models/advice/question';
-import {radius, space, TOUCH_SIZE} from '../../stylesheets/tokens';
+import type {SuitAdvice} from '../../models/advice/suit';
+import {space} from '../../stylesheets/tokens';
 import {themedStyles} from '../../stylesheets/use-theme';
-import {joinFacts} from '../../translation/formatter';
 import {COMFORT_ICONS} from '../generic/dive/comfort';
 import {useFormat} from '../generic/hooks/use-format';
 import {type Glyph, Icon} from '../generic/Icon';
 import {Column} from '../generic/Layout';
-import {Text} from '../generic/Text';
+import {Touchable} from '../generic/Touchable';
 import {useAppNavigation} from '../routes';
-import {circumstancesOf} from './circumstances';
-import {PanelLink} from './PanelLink';
-import {useDiveSummaries} from './use-dive-summaries';
+import {PanelLink, PanelNote} from './PanelText';
+import {useDiveSummary} from './use-dive-summary';
+import {circumstancesOf, nameOf} from './wording';
 
 interface ReasonProps {
   icon: Glyph;
   text: string;
-  diveId?: string;
+  children?: ReactNode;
 }
 
-function Reason({icon, text, diveId}: ReasonProps): ReactElement {
-  const styles = useStyles();
-  const {t} = useTranslation();
-  const navigation = useAppNavigation();
-  const [dive] = useDiveSummaries(diveId ? [diveId] : []);
+function Reason({icon, text, children}: ReasonProps): ReactElement {
   return (
-    <View style={styles.reason}>
+    <View style={useStyles().reason}>
       <Icon glyph={icon} color="white" />
       <Column fill>
-        <Text variant="secondary" color="white">
-          {text}
-        </Text>
-        {diveId && (
-          <View style={styles.link}>
-            {dive && (
-              <PanelLink
-                label={joinFacts(
-                  t('dive.numbered', {number: dive.number}),
-                  dive.site,
-                )}
-                onPress={() => navigation.navigate('DiveDetail', {diveId})}
-              />
-            )}
-          </View>
-        )}
+        <PanelNote>{text}</PanelNote>
+        {children}
       </Column>
     </View>
   );
 }
 
+function Citation({
+  diveId,
+  ...reason
+}: ReasonProps & {diveId: string}): ReactElement {
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const dive = useDiveSummary(diveId);
+  return (
+    <Touchable onPress={() => navigation.navigate('DiveDetail', {diveId})}>
+      <Reason {...reason}>
+        <PanelLink>{nameOf(format, dive)}</PanelLink>
+      </Reason>
+    </Touchable>
+  );
+}
+
 interface Props {
-  advice: Advice | null;
+  advice: SuitAdvice | null;
   dives: readonly LoggedDive[];
 }
 
-/** Why this suit, in a drawer under the answer. */
+/** Why this suit, and what to beware of. */
 export function WhyLine({advice, dives}: Props): ReactElement {
   const styles = useStyles();
   const {t} = useTranslation();
   const format = useFormat();
   const cited = dives.find(dive => dive.id === advice?.citedDiveIds[0]);
   const caution = dives.find(dive => dive.id === advice?.cautionDiveId);
+  const why = advice
+    ? t(`advice.why.${advice.reason}`, circumstancesOf(format, cited))
+    : t('advice.needsTemperature');
+  const isMovedToDrysuit =
+    advice?.reason === 'movedUp' && advice.suggestedStep === 'drysuit';
   return (
-    <Column gap="md" style={styles.drawer}>
-      <Reason
-        icon={cited?.comfort ? COMFORT_ICONS[cited.comfort] : Info}
-        text={
-          advice
-            ? t(`advice.why.${advice.reason}`, circumstancesOf(format, cited))
-            : t('advice.needsTemperature')
-        }
-        diveId={cited?.id}
-      />
+    <Column gap="md">
+      <View style={styles.rule} />
+      {cited?.comfort ? (
+        <Citation
+          icon={COMFORT_ICONS[cited.comfort]}
+          text={why}
+          diveId={cited.id}
+        />
+      ) : (
+        <Reason icon={Info} text={why} />
+      )}
       {caution && (
-        <Reason
+        <Citation
           icon={TriangleAlert}
           text={t('advice.caution', circumstancesOf(format, caution))}
           diveId={caution.id}
         />
       )}
-      {advice?.isDrysuitWater && (
-        <Reason icon={TriangleAlert} text={t('advice.drysuitWater')} />
+      {(advice?.isDrysuitWater || isMovedToDrysuit) && (
+        <Reason
+          icon={TriangleAlert}
+          text={t(
+            advice.isDrysuitWater
+              ? 'advice.drysuitWater'
+              : 'advice.drysuitTraining',
+          )}
+        />
       )}
-      {advice?.reason === 'movedUp' &&
-        advice.suggestedStep === 'drysuit' &&
-        !advice.isDrysuitWater && (
-          <Reason icon={TriangleAlert} text={t('advice.drysuitTraining')} />
-        )}
     </Column>
   );
 }
 
 const useStyles = themedStyles(theme => ({
-  drawer: {
-    marginTop: -space.lg - radius.card,
-    padding: space.lg,
-    paddingTop: radius.card + space.md,
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-    backgroundColor: theme.navy,
+  rule: {
+    height: 1,
+    marginTop: space.md,
+    backgroundColor: theme.white,
+    opacity: 0.25,
   },
   reason: {flexDirection: 'row', gap: space.md},
-  // The link keeps a full touch target without the gaps that would bring.
-  link: {minHeight: TOUCH_SIZE, marginVertical: -space.md},
 }));

@@ -2,10 +2,9 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {calculatorSchema} from '../../models/advice/calculator';
-import {stepOfSuit, SUIT_OF_STEP} from '../../models/advice/steps';
+import {calculatorSchema, kitToWear} from '../../models/advice/calculator';
+import {stepOfSuit} from '../../models/advice/steps';
 import {isPresent} from '../../models/collections';
-import {wearableLeadKg} from '../../models/units';
 import {readAdvice} from '../../services/advice-service';
 import {joinFacts} from '../../translation/formatter';
 import {Button} from '../generic/Button';
@@ -42,10 +41,9 @@ export function AdviceOffer({form}: DiveFormProps): ReactElement | null {
     return null;
   }
 
-  const suit = lacksSuit ? SUIT_OF_STEP[advice.leadStep] : null;
-  const advisedKg = lacksLead ? (advice.personalLeadKg ?? advice.leadKg) : null;
-  const leadKg =
-    advisedKg === null ? null : wearableLeadKg(advisedKg, format.units);
+  const advised = kitToWear(advice, format.units);
+  const suit = lacksSuit ? advised : null;
+  const leadKg = lacksLead ? advised.leadKg : null;
   const kit = joinFacts(
     suit && format.suit(suit),
     format.quantity('lead', leadKg),

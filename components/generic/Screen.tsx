@@ -6,9 +6,21 @@ import {
 } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import {type ReactElement, type ReactNode, type Ref, useContext} from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useContext,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  type ScrollViewProps,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {PAGE_MARGIN, space} from '../../stylesheets/tokens';
 import {themedStyles} from '../../stylesheets/use-theme';
@@ -29,8 +41,8 @@ export interface ScreenProps {
   floating?: FloatingAction;
   /** False for a screen that brings its own list, and its own margins. */
   scrolls?: boolean;
-  /** The child that stays in view while the rest scrolls. */
-  stickyIndex?: number;
+  /** Floats under the header once the page has scrolled past `fromY`. */
+  pinned?: {fromY: number; content: ReactNode};
   scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
@@ -56,7 +68,7 @@ export function Screen({
   footer,
   floating,
   scrolls = true,
-  stickyIndex,
+  pinned,
   scrollRef,
   children,
 }: ScreenProps): ReactElement {
@@ -65,6 +77,14 @@ export function Screen({
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
   const exit = useExitAction(isInTab);
   const homeBar = isInTab ? 0 : insets.bottom;
+  const [isPinned, setPinned] = useState(false);
+  const pinning: ScrollViewProps | undefined = pinned && {
+    onScroll: ({nativeEvent}) =>
+      setPinned(nativeEvent.contentOffset.y > pinned.fromY),
+    scrollEventThrottle: 16,
+    // What has scrolled away may change its height, and must not move the rest.
+    maintainVisibleContentPosition: {minIndexForVisible: 0},
+  };
   return (
     <View style={[styles.screen, {paddingBottom: homeBar}]}>
       <Header leading={leading ?? exit} actions={actions} />
@@ -73,9 +93,7 @@ export function Screen({
           {scrolls ? (
             <ScrollView
               ref={scrollRef}
-              stickyHeaderIndices={
-                stickyIndex === undefined ? undefined : [stickyIndex]
-              }
+              {...pinning}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[
                 styles.content,
@@ -86,6 +104,7 @@ export function Screen({
           ) : (
             children
           )}
+          {isPinned && <View style={styles.pinned}>{pinned?.content}</View>}
           {floating && <FloatingButton {...floating} />}
         </View>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -103,6 +122,7 @@ const useStyles = themedStyles(theme => ({
     paddingBottom: space.xl,
     gap: space.lg,
   },
+  pinned: {position: 'absolute', top: 0, left: 0, right: 0},
   aboveFloating: {paddingBottom: FLOATING_CLEARANCE},
   footer: {
     gap: space.sm,

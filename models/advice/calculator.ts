@@ -1,9 +1,11 @@
 import {z} from 'zod';
-import {diveSchema} from '../dives/dive';
+import {type DiveData, diveSchema, type Suit} from '../dives/dive';
 import {AL80} from '../dives/tanks';
 import {measure, optional} from '../fields';
 import {profileSchema} from '../profile';
-import {SUIT_STEPS} from './steps';
+import {type UnitSystem, wearableLeadKg} from '../units';
+import type {LeadAdvice} from './lead';
+import {SUIT_OF_STEP, SUIT_STEPS} from './steps';
 
 export const calculatorSchema = z.object({
   ...diveSchema.pick({waterType: true, tankMaterial: true, tankLitres: true})
@@ -22,17 +24,39 @@ export const OPENING_INPUTS = {
   tankLitres: AL80.tankLitres,
 } as const;
 
+/** The round figures that divers are taught in each system, which are not conversions of each other. */
+export const WEIGHT_CHECK = {
+  metric: {lead: 2, depth: 5, pressure: 50},
+  imperial: {lead: 4, depth: 15, pressure: 700},
+} as const;
+
 /**
- * The question that can be answered while inputs are being typed. The suit
- * needs only a temperature, so any other bad value takes away just the lead.
+ * The question that can be answered while inputs are being typed. A bad value
+ * takes away only what depends on it: the suit needs just a temperature, and
+ * the lead needs no height.
  */
 export function answerableInputs(
   typed: Partial<Record<keyof CalculatorInputs, unknown>>,
 ): CalculatorInputs | null {
-  const {waterTempC, suitStep} = typed;
+  const {waterTempC, waterType, suitStep} = typed;
   return (
     calculatorSchema.safeParse(typed).data ??
-    calculatorSchema.safeParse({waterTempC, suitStep}).data ??
+    calculatorSchema.safeParse({...typed, heightCm: null}).data ??
+    calculatorSchema.safeParse({...typed, heightCm: null, bodyWeightKg: null})
+      .data ??
+    calculatorSchema.safeParse({waterTempC, waterType, suitStep}).data ??
     null
   );
+}
+
+/** What to put in a new dive. The diver's own figure for the kit beats the formula's. */
+export function kitToWear(
+  {leadStep, leadKg, personalLeadKg}: LeadAdvice,
+  units: UnitSystem,
+): Suit & Pick<DiveData, 'leadKg'> {
+  const kg = personalLeadKg ?? leadKg;
+  return {
+    ...SUIT_OF_STEP[leadStep],
+    leadKg: kg === null ? null : wearableLeadKg(kg, units),
+  };
 }

@@ -1,6 +1,13 @@
 import {isPresent} from '../collections';
 import type {Comfort} from '../dives/dive';
-import type {LoggedDive} from './question';
+import {
+  fromMetric,
+  shownRange,
+  storedValue,
+  unitOf,
+  type UnitSystem,
+} from '../units';
+import type {DiveGroup} from './question';
 import {stepOfSuit, SUIT_STEPS, type SuitStep} from './steps';
 import {divesInWindow, type RatedDive} from './suit';
 
@@ -20,6 +27,13 @@ export function comfortPoints(dives: readonly RatedDive[]): ComfortPoint[] {
   return [...points.values()];
 }
 
+/** The allowed temperature nearest to a tap on the chart that is whole in the diver's units. */
+export function nearestWholeDegree(celsius: number, units: UnitSystem): number {
+  const {min, max} = shownRange('temperature', units);
+  const whole = Math.round(fromMetric(celsius, unitOf('temperature', units)));
+  return storedValue('temperature', Math.min(max, Math.max(min, whole)), units);
+}
+
 export type ComfortTally = {step: SuitStep} & Record<Comfort, number>;
 
 /** The chart's shaded window in figures: how each suit felt there. */
@@ -31,22 +45,25 @@ export function tallyWindow(
   return SUIT_STEPS.flatMap(step => {
     const tally = {step, cold: 0, ok: 0, warm: 0};
     const inSuit = nearby.filter(dive => dive.step === step);
-    inSuit.forEach(dive => tally[dive.comfort]++);
+    for (const {comfort, count} of inSuit) {
+      tally[comfort] += count;
+    }
     return inSuit.length > 0 ? tally : [];
   });
 }
 
 /** Dives that lack only a rating to teach the advice, nearest to a temperature first. */
-export function unratedDiveIds(
+export function unratedDives(
   waterTempC: number,
-  dives: readonly LoggedDive[],
-): string[] {
-  return dives
+  dives: readonly DiveGroup[],
+): {nearest: DiveGroup[]; count: number} {
+  const nearest = dives
     .flatMap(dive =>
       !dive.comfort && isPresent(dive.waterTempC) && stepOfSuit(dive)
-        ? {id: dive.id, distance: Math.abs(dive.waterTempC - waterTempC)}
+        ? {dive, distance: Math.abs(dive.waterTempC - waterTempC)}
         : [],
     )
     .sort((a, b) => a.distance - b.distance)
-    .map(dive => dive.id);
+    .map(({dive}) => dive);
+  return {nearest, count: nearest.reduce((sum, {count = 1}) => sum + count, 0)};
 }

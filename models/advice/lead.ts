@@ -1,7 +1,7 @@
 import {isPresent, median} from '../collections';
 import type {LeadFeel} from '../dives/dive';
 import {roundTo} from '../units';
-import type {LoggedDive, Question, WaterAndTank} from './question';
+import type {Digest, LoggedDive, Question, WaterAndTank} from './question';
 import {stepOfSuit, type SuitStep} from './steps';
 
 /** The share of body weight that each suit needs in salt water. */
@@ -19,7 +19,7 @@ const FEEL_CORRECTION_KG: Record<LeadFeel, number> = {
   right: 0,
   heavy: -1,
 };
-const RECENT_DIVES = 10;
+export const RECENT_DIVES = 10;
 
 export interface LeadTerm {
   kind: 'body' | 'drysuit' | 'freshWater' | 'steelTank' | 'largeAluminiumTank';
@@ -31,12 +31,15 @@ export interface LeadAdvice {
   /** The formula's answer. Null without a body weight, as are its terms. */
   leadKg: number | null;
   leadTerms: LeadTerm[];
-  /** The median lead of dives that felt OK in this suit. */
-  loggedLeadKg: number | null;
-  loggedDiveCount: number;
   /** The formula, moved by how far recent dives were from it. */
   personalLeadKg: number | null;
   personalDiveCount: number;
+}
+
+export interface LoggedLead {
+  /** The median lead of dives that felt OK in this suit. */
+  loggedLeadKg: number | null;
+  loggedDiveCount: number;
 }
 
 interface WeightedDive {
@@ -99,18 +102,10 @@ export function adviseLead(
   step: SuitStep,
   dives: readonly LoggedDive[],
 ): LeadAdvice {
-  const weighted = weightedDives(dives);
-  const sameSuit = weighted.filter(dive => dive.step === step);
-  const comfortable = sameSuit.filter(({dive}) => dive.comfort === 'ok');
-  const logged = {
-    leadStep: step,
-    loggedLeadKg: median(comfortable.map(dive => dive.leadKg)),
-    loggedDiveCount: comfortable.length,
-  };
   const {bodyWeightKg} = question;
   if (!isPresent(bodyWeightKg)) {
     return {
-      ...logged,
+      leadStep: step,
       leadKg: null,
       leadTerms: [],
       personalLeadKg: null,
@@ -119,13 +114,15 @@ export function adviseLead(
   }
 
   const leadTerms = termsFor(bodyWeightKg, step, question);
+  const weighted = weightedDives(dives);
+  const sameSuit = weighted.filter(dive => dive.step === step);
   const recent = (sameSuit.length > 0 ? sameSuit : weighted).slice(
     0,
     RECENT_DIVES,
   );
   const offset = median(recent.map(dive => offsetKg(dive, bodyWeightKg)));
   return {
-    ...logged,
+    leadStep: step,
     leadKg: toHalfKg(sumOf(leadTerms)),
     leadTerms,
     personalLeadKg:
@@ -134,14 +131,14 @@ export function adviseLead(
   };
 }
 
-/** The figure from the log, when it says something that the other two do not. */
-export function distinctPersonalLead({
-  leadKg,
-  loggedLeadKg,
-  personalLeadKg,
-}: LeadAdvice): number | null {
-  return personalLeadKg === leadKg ||
-    (loggedLeadKg !== null && personalLeadKg === toHalfKg(loggedLeadKg))
-    ? null
-    : personalLeadKg;
+export function loggedLead(
+  step: SuitStep,
+  groups: Digest['byLead'],
+): LoggedLead {
+  const leads = groups
+    .filter(group => group.comfort === 'ok' && stepOfSuit(group) === step)
+    .flatMap(({leadKg, count = 1}) =>
+      isPresent(leadKg) ? Array<number>(count).fill(leadKg) : [],
+    );
+  return {loggedLeadKg: median(leads), loggedDiveCount: leads.length};
 }

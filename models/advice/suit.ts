@@ -1,7 +1,7 @@
 import {isPresent} from '../collections';
 import type {Comfort} from '../dives/dive';
 import {roundTo} from '../units';
-import type {LoggedDive} from './question';
+import type {DiveGroup} from './question';
 import {shiftStep, stepOfSuit, type SuitStep, warmthOf} from './steps';
 
 /** Dives this close to the asked temperature shape the suggestion. */
@@ -23,8 +23,9 @@ export interface SuitAdvice {
   baseStep: SuitStep;
   suggestedStep: SuitStep;
   reason: SuitReason;
-  /** The dives behind the reason, newest first. */
+  /** The dives behind the reason, newest first. A group is named by its newest dive. */
   citedDiveIds: string[];
+  citedDiveCount: number;
   /** A dive in warmer water that was cold in this suit or a thicker one. */
   cautionDiveId: string | null;
   isDrysuitWater: boolean;
@@ -32,6 +33,7 @@ export interface SuitAdvice {
 
 export interface RatedDive {
   id: string;
+  count: number;
   tenths: number;
   step: SuitStep;
   comfort: Comfort;
@@ -56,13 +58,14 @@ export function baseStepAt(waterTempC: number): SuitStep {
   return celsius >= 18 ? '7' : 'semidry';
 }
 
-export function ratedDives(dives: readonly LoggedDive[]): RatedDive[] {
+export function ratedDives(dives: readonly DiveGroup[]): RatedDive[] {
   const rated: RatedDive[] = [];
   for (const dive of dives) {
     const step = stepOfSuit(dive);
     if (step && dive.comfort && isPresent(dive.waterTempC)) {
       rated.push({
         id: dive.id,
+        count: dive.count ?? 1,
         tenths: tenthsOf(dive.waterTempC),
         step,
         comfort: dive.comfort,
@@ -128,7 +131,7 @@ function adjust(base: SuitStep, nearby: RatedDive[]): Adjustment {
 
 export function adviseSuit(
   waterTempC: number,
-  dives: readonly LoggedDive[],
+  dives: readonly DiveGroup[],
 ): SuitAdvice {
   const asked = tenthsOf(waterTempC);
   const rated = ratedDives(dives);
@@ -148,6 +151,7 @@ export function adviseSuit(
     suggestedStep: step,
     reason,
     citedDiveIds: cited.map(dive => dive.id),
+    citedDiveCount: cited.reduce((sum, dive) => sum + dive.count, 0),
     cautionDiveId: caution?.id ?? null,
     isDrysuitWater: asked < tenthsOf(DRYSUIT_WATER_BELOW_C),
   };

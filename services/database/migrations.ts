@@ -63,7 +63,8 @@ const MIGRATIONS: readonly string[][] = [
       search_text TEXT NOT NULL
     )`,
     'CREATE INDEX dives_in_order ON dives (date, day_order, bottom_time_min, max_depth_m)',
-    'CREATE INDEX dives_by_temperature ON dives (water_temp_c, suit_type, suit_thickness_mm, comfort)',
+    'CREATE INDEX dives_by_temperature ON dives (water_temp_c, suit_type, suit_thickness_mm, comfort, date, day_order)',
+    'CREATE INDEX dives_by_lead ON dives (suit_type, suit_thickness_mm, lead_kg, comfort, date, day_order) WHERE lead_kg IS NOT NULL',
     `CREATE TABLE dive_labels (
       dive_id TEXT NOT NULL,
       kind TEXT NOT NULL,

@@ -1,12 +1,14 @@
 export const advice = {
   suit: 'Suit',
-  isStandard: 'The standard here',
+  suitFor: 'Suit for {{temperature}}',
+  // Stands under the word "Semidry".
+  orDrysuit: '7 mm or drysuit',
+  isStandard: 'The standard choice',
   standardIs: 'Standard is {{suit}}',
   startingLead: 'Starting lead',
   addWeight: 'Add your weight in profile',
-  loggedWeight_one: 'Your logged weight {{lead}} ({{count, number}} dive)',
-  loggedWeight_other: 'Your logged weight {{lead}} ({{count, number}} dives)',
-  forThisKit: 'With this kit {{lead}}',
+  loggedWeight_one: 'Your logged weight ({{count, number}} dive)',
+  loggedWeight_other: 'Your logged weight ({{count, number}} dives)',
   needsTemperature: 'Enter the water temperature to get advice.',
   needsWeight: 'Needed for the lead',
   why: {
@@ -14,14 +16,14 @@ export const advice = {
     coldInDrysuit:
       'You were cold at {{temperature}} even in a drysuit. Wear warmer layers under it.',
     confirmedByCold:
-      'Your log agrees: you were cold in less at {{temperature}} ({{suit}}).',
+      'Don’t go thinner: you were cold at {{temperature}} ({{suit}}).',
     movedDown: 'Thinner for you: you were warm at {{temperature}} ({{suit}}).',
     confirmedByOk:
       'Your log agrees: you felt OK at {{temperature}} ({{suit}}).',
     unchanged:
       'Your dives in water like this give no reason to change the standard.',
     noData:
-      'No rated dives in water like this yet. Tap Cold, OK or Warm on your dives, and this advice learns from them.',
+      'No rated dives in water like this yet. Mark your dives Cold, OK or Warm, and this advice learns from them.',
   },
   caution:
     'Take care: you were cold in warmer water, at {{temperature}} ({{suit}}).',
@@ -43,14 +45,15 @@ export const advice = {
   ownedSuit: 'Your own suit fits this advice',
   rentalSize: 'Rental size about {{size}}',
   rentalSizeHint: 'From your height and weight. Try it on.',
-  citedDives_one: '{{count, number}} dive behind this suit',
-  citedDives_other: '{{count, number}} dives behind this suit',
+  citedDives_one: '{{count, number}} dive behind this advice',
+  citedDives_other: '{{count, number}} dives behind this advice',
+  newestShown: 'These are the newest.',
   comfort: 'Your comfort',
   chart:
     'Chart of how your dives felt, by water temperature and suit. The figures follow.',
-  window: 'Your dives from {{from}} to {{to}}, the shaded band:',
-  emptyWindow:
-    'You have no rated dives from {{from}} to {{to}}, the shaded band.',
+  chartHint: 'Tap the chart to try another temperature.',
+  window: 'In the shaded band, {{from}} to {{to}}:',
+  emptyWindow: 'No rated dives in the shaded band, {{from}} to {{to}}.',
   times: {
     cold: '{{times}}× cold',
     ok: '{{times}}× OK',
@@ -60,6 +63,8 @@ export const advice = {
   unrated_one: '{{count, number}} dive needs one tap to shape your advice.',
   unrated_other:
     '{{count, number}} dives need one tap each to shape your advice.',
+  allRated: 'That’s all of them. They now shape your advice.',
+  undoRating: 'Undo the last rating',
   breakdown: 'How {{lead}} adds up',
   terms: {
     body: '{{suit}}: {{percent}}% of your weight',
@@ -71,13 +76,13 @@ export const advice = {
   rounded: 'Rounded, never below zero',
   personal: 'From your log, for this kit',
   personalHint_one:
-    'What you wore on {{count}} recent dive, adjusted for this suit, tank and water.',
+    'The {{lead}} from your log is what you wore on {{count}} recent dive, adjusted for this suit, tank and water.',
   personalHint_other:
-    'What you wore on {{count}} recent dives, adjusted for this suit, tank and water.',
+    'The {{lead}} from your log is what you wore on {{count}} recent dives, adjusted for this suit, tank and water.',
   startingPoint:
-    'This is a starting point: do a weight check on your first dive. A hood, gloves or a second layer need more lead.',
+    'The lead is a starting point: do a weight check on your first dive. A hood, gloves or a second layer need more lead.',
   check: {
-    title: 'How to do a weight check',
+    title: 'Weight check',
     surface:
       'At the surface, empty your BCD and hold a normal breath. The water should be at eye level.',
     adjust:
