@@ -9,7 +9,9 @@ import {gearName} from '../models/gear/inventory';
 import type {Language} from '../models/language';
 import {
   feetAndInches,
+  fromMetric,
   type Quantity,
+  roundTo,
   shownValue,
   type Unit,
   unitOf,
@@ -97,6 +99,15 @@ export class Formatter {
       return `${this.inUnit(feet, 'ft')} ${this.inUnit(inches, 'inch')}`;
     }
     return this.inUnit(shownValue(quantity, stored, this.units), unit);
+  }
+
+  /** The span of some values in whole units: "5–30 m", or "79 °F". */
+  roughly(quantity: Quantity, stored: readonly number[]): string {
+    const unit = unitOf(quantity, this.units);
+    const shown = stored.map(value => roundTo(fromMetric(value, unit), 0));
+    const [from, to] = [Math.min(...shown), Math.max(...shown)];
+    const last = this.inUnit(to, unit);
+    return from === to ? last : `${this.number(from)}–${last}`;
   }
 
   /** Advised lead, which in imperial comes in whole pounds. */

@@ -36,13 +36,20 @@ export function Composer({
   const isEditable = Boolean(onChange);
   const question = text.trim();
   const issue = askSchema.shape.question.safeParse(question).error?.issues[0];
+
+  function send(): void {
+    if (!issue) {
+      onSend?.(question);
+    }
+  }
+
   return (
     <Column gap="xs">
       <Row style={styles.line}>
         <View
           style={[
             styles.box,
-            isFocused && styles.focused,
+            isFocused && isEditable && styles.focused,
             !isEditable && styles.closed,
           ]}>
           {/* An unseen copy of the text makes the box grow with it. */}
@@ -51,6 +58,9 @@ export function Composer({
           </Text>
           <BareInput
             multiline
+            enterKeyHint="send"
+            submitBehavior="submit"
+            onSubmitEditing={send}
             aria-label={t('assistant.question')}
             aria-disabled={!isEditable}
             readOnly={!isEditable}
@@ -59,13 +69,13 @@ export function Composer({
             onChangeText={onChange}
             onFocus={() => setFocused(true)}
             onBlur={() => setFocused(false)}
-            style={styles.input}
+            style={[styles.input, !isEditable && styles.faded]}
           />
         </View>
         <Touchable
           aria-label={t('assistant.send')}
           disabled={!onSend || Boolean(issue)}
-          onPress={() => onSend?.(question)}
+          onPress={send}
           style={styles.send}>
           <Icon glyph={isLocked ? Lock : ArrowUp} color="onAction" size={22} />
         </Touchable>
@@ -112,6 +122,7 @@ const useStyles = themedStyles(theme => ({
     lineHeight: typeScale.body.lineHeight,
     textAlignVertical: 'top',
   },
+  faded: {color: theme.quiet},
   send: {
     alignItems: 'center',
     marginBottom: 1,

@@ -13,10 +13,9 @@ import {Button} from '../generic/Button';
 import {DeepPanel} from '../generic/DeepPanel';
 import {useFormat} from '../generic/hooks/use-format';
 import {useToday} from '../generic/hooks/use-today';
-import {Panel, Row} from '../generic/Layout';
+import {Divider, Panel, Row} from '../generic/Layout';
 import {Text} from '../generic/Text';
 import {useAppNavigation} from '../routes';
-import {describeRange} from './wording';
 import {YearStrip} from './YearStrip';
 
 interface Props {
@@ -42,9 +41,9 @@ export function DestinationCard({
   const fit = fitOf(destination, diver);
   const celsius = waterTempIn(destination, month);
   const figures = [
-    ['water', describeRange('temperature', [celsius], format)],
+    ['water', format.roughly('temperature', [celsius])],
+    ['depths', format.roughly('depth', depthsM)],
     ['suit', format.suggestedSuit(suitAt(diver, celsius))],
-    ['depths', describeRange('depth', depthsM, format)],
   ] as const;
 
   function plan(): void {
@@ -57,9 +56,20 @@ export function DestinationCard({
     <View role="group" aria-label={name}>
       <DeepPanel style={styles.top}>
         <View>
-          <Text role="heading" aria-level={2} variant="subtitle" color="white">
-            {name}
-          </Text>
+          <Row wrap style={styles.headline}>
+            <Text
+              role="heading"
+              aria-level={2}
+              variant="subtitle"
+              color="white"
+              style={styles.bounded}>
+              {name}
+            </Text>
+            <Badge
+              tone={fit === 'fits' ? 'green' : 'amber'}
+              label={t(`assistant.fit.${fit}`, {dives: minDives})}
+            />
+          </Row>
           <Text variant="label" color="white">
             {joinFacts(
               t(`assistant.areas.${area}`),
@@ -72,9 +82,9 @@ export function DestinationCard({
             )}
           </Text>
         </View>
-        <Row gap="xl" style={styles.figures}>
+        <Row wrap style={styles.figures}>
           {figures.map(([key, value]) => (
-            <View key={key} style={key === 'suit' && styles.wrapping}>
+            <View key={key} style={styles.bounded}>
               <Text variant="secondary" color="mist">
                 {t(`assistant.card.${key}`)}
               </Text>
@@ -84,10 +94,6 @@ export function DestinationCard({
             </View>
           ))}
         </Row>
-        <Badge
-          tone={fit === 'fits' ? 'green' : 'amber'}
-          label={t(`assistant.fit.${fit}`, {dives: minDives})}
-        />
       </DeepPanel>
       <Panel style={styles.bottom}>
         <YearStrip
@@ -95,7 +101,9 @@ export function DestinationCard({
           month={month}
           onChange={setMonth}
         />
+        <Divider />
         <Button
+          kind="plain"
           icon={CalendarPlus}
           label={t('assistant.card.plan')}
           onPress={plan}
@@ -112,7 +120,8 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
   },
-  figures: {alignItems: 'flex-start'},
-  wrapping: {flexShrink: 1},
+  headline: {justifyContent: 'space-between', marginBottom: space.xs},
+  figures: {columnGap: space.xl},
+  bounded: {maxWidth: '100%'},
   bottom: {padding: space.md, borderTopLeftRadius: 0, borderTopRightRadius: 0},
 });

@@ -9,7 +9,6 @@ import {useFormat} from '../generic/hooks/use-format';
 import {Column} from '../generic/Layout';
 import {Sheet} from '../generic/Sheet';
 import {Text} from '../generic/Text';
-import {describeRange} from './wording';
 
 /** Every list of the context: one that is added there must be worded here. */
 type ListName = Exclude<keyof DiverContext, 'totalDives' | 'deepestM'>;
@@ -22,7 +21,7 @@ function listsOf(
   const suitIn = ({suit, fromC, toC}: SuitRange): string =>
     joinFacts(
       format.suitStep(suit),
-      describeRange('temperature', [fromC, toC], format),
+      format.roughly('temperature', [fromC, toC]),
     );
   return {
     certifications: diver.certifications.map(card =>

@@ -25,7 +25,7 @@ function describe(
   const celsius = waterTempIn(destination, month);
   const sentences = [
     highlights.map(sight => t(`assistant.highlights.${sight}`)).join(', '),
-    `${format.quantity('temperature', celsius)} (${format.date(dateInMonth(month), 'month')}), ${format.suggestedSuit(suitAt(diver, celsius))}`,
+    `${format.roughly('temperature', [celsius])} (${format.date(dateInMonth(month), 'month')}), ${format.suggestedSuit(suitAt(diver, celsius))}`,
     t(`assistant.fit.${fit}`, {dives: minDives}),
   ];
   return `- **${t(`assistant.destinations.${id}`)}** [[${id}]]: ${sentences.join('. ')}.`;

@@ -34,6 +34,11 @@ export interface Wishes {
   score(destination: Destination, month: number): number;
 }
 
+/** Asking for whale sharks is not asking for sharks. */
+function keywordsOf(text: string): string {
+  return spacedWords(text).replace('whale shark', 'whaleshark');
+}
+
 /** Picks keywords out of a question. */
 export function readWishes(
   question: string,
@@ -41,11 +46,11 @@ export function readWishes(
   today: CalendarDate,
 ): Wishes {
   const {t} = format;
-  const words = spacedWords(question);
+  const words = keywordsOf(question);
 
   /** Leaves off the ending, which most of the languages inflect. */
   function mentions(label: string): boolean {
-    const name = spacedWords(label).trim();
+    const name = keywordsOf(label).trim();
     const stem = name.slice(0, Math.max(4, name.length - 3));
     return new RegExp(` ${stem}\\S{0,4} `).test(words);
   }

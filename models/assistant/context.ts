@@ -10,7 +10,7 @@ import {isInOrder, measure, optional, text} from '../fields';
 import {clip} from '../text';
 import {highestFirst} from '../trips/facts';
 
-export const CONTEXT_LIMITS = {certifications: 10, sites: 8, nameLength: 60};
+const CONTEXT_LIMITS = {certifications: 10, sites: 8, nameLength: 60};
 
 /** Every whole degree that the guide's water can have. */
 const GUIDE_TEMPS_C = Array.from({length: 29}, (_, index) => index + 2);

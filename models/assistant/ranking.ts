@@ -18,6 +18,7 @@ const USUAL_LIMIT_M = {entry: 18, advanced: 30};
 const WETSUIT_WATER_C = 15;
 /** Assumed of a diver who has rated no dive. */
 const COMFORTABLE_FROM_C = 24;
+const EXPERIENCE_MARGIN = 3;
 const DRYSUIT_CARD = /dry|trocken|seco|etanche|droog|such|сух/;
 
 export interface RankedDestination {
@@ -78,9 +79,14 @@ function chillOf(destination: Destination, diver: DiverContext): number {
   return Math.max(0, Math.round(comfortableFromC(diver) - Math.max(...tempsC)));
 }
 
-/** Within reach, the most demanding comes first. Out of reach, the nearest does. */
-function demandOrder({destination, fit}: RankedDestination): number {
-  return fit === 'fits' ? -destination.minDives : destination.minDives;
+/** Within reach, a challenge with experience to spare comes first. Out of reach, the easiest does. */
+function demandOrder(
+  {destination: {minDives}, fit}: RankedDestination,
+  {totalDives}: DiverContext,
+): number {
+  return fit === 'fits'
+    ? Math.abs(minDives - totalDives / EXPERIENCE_MARGIN)
+    : minDives;
 }
 
 /** The whole guide, best first: by training and experience, then by cold tolerance. */
@@ -93,6 +99,6 @@ export function rankGuide(diver: DiverContext): RankedDestination[] {
     (a, b) =>
       FITS.indexOf(a.fit) - FITS.indexOf(b.fit) ||
       a.chillC - b.chillC ||
-      demandOrder(a) - demandOrder(b),
+      demandOrder(a, diver) - demandOrder(b, diver),
   );
 }

@@ -21,9 +21,14 @@ function withoutReasoning(content: string): string {
     .trim();
 }
 
-async function readCompletion(response: Response): Promise<string> {
+async function readCompletion(
+  response: Response,
+  signal: AbortSignal,
+): Promise<string> {
   // A parser's own error would quote the body, which may quote the question.
-  const body: unknown = await response.json().catch(() => null);
+  const body: unknown = await response
+    .json()
+    .catch(() => signal.throwIfAborted());
   const choice = completionSchema.safeParse(body).data?.choices[0];
   if (!response.ok || !choice) {
     throw new Error(
@@ -76,7 +81,7 @@ export function createChatModel({
         redirect: 'error',
         signal,
       });
-      return readCompletion(response);
+      return readCompletion(response, signal);
     },
   };
 }

@@ -33,7 +33,7 @@ function monthName(month: number): string {
 function rules({language, units, context, today}: Briefing): string {
   return `You are the travel assistant of a dive log. Help a recreational diver choose destinations and diving that fit them. Today is ${today}.
 - Answer in ${languageNames.of(language)}, in under 150 words, using ${UNIT_NAMES[units]}. No tables or links.
-- Never advise diving beyond the diver's training, or deeper than ${roundTo(depthLimitOf(context), 0)} m. If a place needs more than they have, say what. With no certification, advise a course first.
+- Never advise diving beyond the diver's training, or deeper than ${roundTo(depthLimitOf(context), 0)} m. If a place needs more than they have, say what. If no certification is listed, tell them to add their card or take a course first.
 - Give no medical advice. Send questions on health, medicines or fitness to a dive doctor, and symptoms after a dive to emergency services at once.
 - Suggest at most three places. Prefer those early in GUIDE, which is ranked for this diver, and in season. Its figures are approximate. Invent no prices or operators.
 - After the name of a GUIDE place add its id, untranslated: **Bonaire** [[bonaire]]. If the trip has a month, end with its number: [[month:3]].
@@ -88,7 +88,7 @@ function guideRow(
     experience: `needs ${minDives} dives`,
     drysuit: 'needs drysuit course',
     training: 'needs advanced course',
-    certification: `needs ${destination.level} course`,
+    certification: `needs ${destination.level} level`,
   }[fit];
   return [
     `${id} ${area}`,
@@ -101,11 +101,11 @@ function guideRow(
   ].join('|');
 }
 
-/** Meant to err high: a token for each digit and mark, and for every five bytes of a word. */
+/** Meant to err high: a token for each digit and mark, and for every four bytes of a word. */
 export function estimateTokens(text: string): number {
   const pieces: string[] = text.match(/\p{L}+|[^ ]/gu) ?? [];
   return pieces.reduce(
-    (sum, piece) => sum + Math.ceil(Buffer.byteLength(piece) / 5),
+    (sum, piece) => sum + Math.ceil(Buffer.byteLength(piece) / 4),
     0,
   );
 }

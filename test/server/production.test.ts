@@ -1,12 +1,16 @@
 import {once} from 'node:events';
 import {request} from 'node:http';
+import {DAY_MS} from '../../models/calendar';
+import {scripts} from '../../package.json';
 import {newEmail, outcomeOf, tally} from '../support/api-client';
+import {assistantOf} from '../support/assistant';
 import {
   buildServer,
   BUILT_SERVER,
   createDeployment,
   type Deployment,
 } from '../support/deployment';
+import {startModelServer} from '../support/model-server';
 import {plainImage, wireDive, wirePhoto} from '../support/wire-records';
 
 let deployment: Deployment;
@@ -49,6 +53,41 @@ test('the built server migrates, signs a diver in by SMTP, and keeps a dive and 
   const returning = await (await deployment.start(BUILT_SERVER)).caller(email);
   expect(await returning.pullAll()).toEqual([dive, photo]);
   expect(await outcomeOf(returning.download(photo.id))).toBe(200);
+});
+
+test('the built server refuses a phone’s own pass, and takes one from its operator', async () => {
+  const server = await deployment.start(BUILT_SERVER);
+  const caller = await server.caller();
+  const assistant = assistantOf(server, caller);
+  const grant = (email: string) =>
+    deployment.launch([scripts['grant-pass'].replace('node ', ''), email])
+      .exited;
+
+  expect(await outcomeOf(assistant.claim())).toBe('pass_refused');
+  expect(await outcomeOf(assistant.ask())).toBe('assistant_unavailable');
+  expect(await assistant.status()).toMatchObject({
+    available: false,
+    sellsPasses: false,
+    freeUntil: null,
+    passUntil: null,
+  });
+
+  expect(await grant('nobody@example.com')).toEqual({
+    code: 1,
+    output: expect.stringContaining('has no account'),
+  });
+  expect(await grant(caller.email.toUpperCase())).toMatchObject({code: 0});
+  const {passUntil, serverTime} = await assistant.status();
+  expect((passUntil - serverTime) / DAY_MS).toBeCloseTo(30);
+});
+
+test('the built server answers with the model that its settings name', async () => {
+  const model = await startModelServer();
+  const server = await deployment.start(BUILT_SERVER, model.settings);
+  const {body} = await assistantOf(server, await server.caller())
+    .ask()
+    .finally(model.close);
+  expect(body.destinationIds).toEqual(['bonaire']);
 });
 
 test('finishes a request under way before it shuts down', async () => {
@@ -95,6 +134,7 @@ test.each([
     'MAIL_FROM is not set.\nTOKEN_SECRET is not set.',
   ],
   [{TOKEN_SECRET: 'hunter2'}, 'TOKEN_SECRET must have 32 characters or more.'],
+  [{MODEL_URL: 'http://127.0.0.1/hunter2'}, 'MODEL_NAME is not set.'],
   [{SMTP_URL: 'hunter2'}, 'SMTP_URL must be an smtp:// or smtps:// address.'],
   [{DATABASE_URL: 'hunter2'}, 'DATABASE_URL must start with postgresql://'],
   [{PORT: '70000'}, 'PORT must be a port number.'],

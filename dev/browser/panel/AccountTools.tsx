@@ -29,7 +29,7 @@ async function ageFreeDay(): Promise<string> {
     throw new Error('Sign in first.');
   }
   await dev.ageFreeDay(signIn.email);
-  return 'The travel assistant’s free day is over.';
+  return 'The free day is over. Reopen the travel assistant to see it.';
 }
 
 export function AccountTools({relaunch}: Props): ReactElement {

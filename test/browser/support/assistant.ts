@@ -4,8 +4,6 @@ import type {AssistantStatus} from '../../../models/assistant/access';
 import {i18n} from '../../../translation';
 import type {Phone} from './phone';
 
-export const ASK_ROUTE = '**/assistant/ask';
-
 export async function openAssistant(phone: Phone, t: TFunction = i18n.t) {
   await phone.openTab(t('tabs.trips'));
   await phone.page
@@ -28,8 +26,12 @@ export function overrideStatus(page: Page, changes: Partial<AssistantStatus>) {
 export async function stallNextQuestion(page: Page) {
   let fail = () => {};
   const failed = new Promise<void>(resolve => (fail = resolve));
-  await page.route(ASK_ROUTE, route => failed.then(() => route.abort()), {
-    times: 1,
-  });
+  await page.route(
+    '**/assistant/ask',
+    route => failed.then(() => route.abort()),
+    {
+      times: 1,
+    },
+  );
   return fail;
 }

@@ -2,7 +2,7 @@ export const assistant = {
   title: 'Travel assistant',
   welcomeTitle: 'Where to next?',
   welcomeBody:
-    'Get dive destinations that suit your certifications, your experience and how soon you feel cold.',
+    'Get dive destinations that suit your certifications, your experience and how easily you get cold.',
   starters: {
     next: 'Where should I dive next?',
     warm: 'Where is the water warm in February?',
@@ -83,7 +83,7 @@ export const assistant = {
     experience: 'Dives needed: {{dives}}',
     drysuit: 'Needs drysuit training',
     training: 'Needs advanced training',
-    certification: 'Needs a certification',
+    certification: 'No certification on file',
   },
   currents: {
     mild: 'Little current',
