@@ -43,6 +43,7 @@ export function Sheet({title, onClose, footer, children}: Props): ReactElement {
           />
         </Row>
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.block}>
           {children}
