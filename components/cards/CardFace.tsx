@@ -6,7 +6,7 @@ import {PAGE_MARGIN, space} from '../../stylesheets/tokens';
 import {DeepPanel} from '../generic/DeepPanel';
 import {useFormat} from '../generic/hooks/use-format';
 import {Icon} from '../generic/Icon';
-import {Column, Row} from '../generic/Layout';
+import {Row} from '../generic/Layout';
 import {Text} from '../generic/Text';
 import {describeCard} from './card-wording';
 import {CardBadge} from './CardBadge';
@@ -27,12 +27,15 @@ export function CardFace({card}: Props): ReactElement {
   );
   return (
     <DeepPanel style={[styles.card, {minHeight: width / CARD_ASPECT}]}>
-      <Row>
-        <Column fill>
-          <Text variant="heading" weight="bold" color="white">
-            {issuer}
-          </Text>
-        </Column>
+      <Row wrap>
+        <Text
+          variant="heading"
+          weight="bold"
+          color="white"
+          style={styles.issuer}>
+          {issuer}
+        </Text>
+
         <CardBadge card={card} />
         {photoIdsOf(card).length > 0 && <Icon glyph={Images} color="white" />}
       </Row>
@@ -59,6 +62,7 @@ export function CardFace({card}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: {justifyContent: 'space-between', gap: space.md},
+  issuer: {flexGrow: 1, maxWidth: '100%'},
   foot: {justifyContent: 'space-between'},
   fact: {maxWidth: '100%'},
 });

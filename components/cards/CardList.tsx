@@ -2,12 +2,10 @@ import Award from 'lucide-react-native/icons/award';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import Plus from 'lucide-react-native/icons/plus';
-import Shield from 'lucide-react-native/icons/shield';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {policyStateOn, policyToRenew} from '../../models/cards/cover';
-import type {InsuranceCard} from '../../models/cards/wallet';
+import {policyToRenew} from '../../models/cards/cover';
 import {Absent} from '../generic/Absent';
 import {Banner} from '../generic/Banner';
 import {Button} from '../generic/Button';
@@ -24,30 +22,9 @@ import {Section} from '../generic/Section';
 import {Sheet} from '../generic/Sheet';
 import {useAppNavigation} from '../routes';
 import {describeEnding} from './card-wording';
-import {CardBadge} from './CardBadge';
 import {CertificationStack} from './CertificationStack';
+import {PolicyRow} from './PolicyRow';
 import {useWallet} from './use-wallet';
-
-function PolicyRow({policy}: {policy: InsuranceCard}): ReactElement {
-  const format = useFormat();
-  const navigation = useAppNavigation();
-  const state = policyStateOn(policy, useToday());
-  const isInForce = state === 'valid' || state === 'expiring';
-  return (
-    <ListRow
-      leading={<IconTile icon={isInForce ? ShieldCheck : Shield} size={48} />}
-      title={policy.insurer}
-      subtitle={format.t(`cards.terms.${isInForce ? 'inForce' : state}`, {
-        from: format.date(policy.validFrom),
-        to: format.date(policy.validTo),
-      })}
-      trailing={<CardBadge card={policy} />}
-      onPress={() =>
-        navigation.navigate('InsuranceDetail', {insuranceId: policy.id})
-      }
-    />
-  );
-}
 
 export function CardList(): ReactElement {
   const {t} = useTranslation();

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import type {CertificationCard} from '../../models/cards/wallet';
 import {radius, space} from '../../stylesheets/tokens';
 import {themedStyles} from '../../stylesheets/use-theme';
-import {Column, Row} from '../generic/Layout';
+import {Row} from '../generic/Layout';
 import {Text} from '../generic/Text';
 import {Touchable} from '../generic/Touchable';
 import {useAppNavigation} from '../routes';
@@ -36,20 +36,14 @@ export function CertificationStack({cards}: Props): ReactElement {
           {index === 0 ? (
             <CardFace card={card} />
           ) : (
-            <Row>
-              <Column fill>
-                <Text variant="heading" color="white">
-                  {card.level}
-                </Text>
-              </Column>
-              <CardBadge card={card} />
-              <Text
-                variant="label"
-                color="white"
-                align="right"
-                style={styles.agency}>
+            <Row wrap gap="xs" style={styles.edge}>
+              <Text variant="heading" color="white" style={styles.words}>
+                {card.level}
+              </Text>
+              <Text variant="label" color="white" style={styles.words}>
                 {card.agency}
               </Text>
+              <CardBadge card={card} />
             </Row>
           )}
         </Touchable>
@@ -70,5 +64,6 @@ const useStyles = themedStyles(theme => ({
     borderTopRightRadius: 0,
     backgroundColor: theme.sea,
   },
-  agency: {maxWidth: '35%'},
+  edge: {justifyContent: 'space-between', columnGap: space.md},
+  words: {maxWidth: '100%'},
 }));

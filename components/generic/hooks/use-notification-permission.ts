@@ -16,6 +16,7 @@ export function useNotificationPermission(): Access {
   const {data: permission, refetch} = useQuery({
     queryKey: ['notificationPermission'],
     queryFn: () => notifier.permission(),
+    staleTime: 0,
     throwOnError: false,
   });
 

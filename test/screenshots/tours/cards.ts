@@ -1,3 +1,5 @@
+import {inDays} from '../../browser/support/kit';
+import {creation} from '../../support/local-data';
 import type {Tour} from '../support/tour';
 
 export const firstCards: Tour = async ({phone, page, t, button, shot}) => {
@@ -55,4 +57,48 @@ export const fullWallet: Tour = async ({phone, page, t, button, shot}) => {
 
   await button(t('actions.next')).click();
   await shot('counter-insurance');
+};
+
+export const longAndLapsed: Tour = async ({phone, page, t, shot}) => {
+  const longName = 'Internationale Wassersport Versicherung AG';
+  await phone.seed([
+    creation('certification', {
+      agency: 'Fédération Française d’Études et de Sports Sous-Marins',
+      level: 'Plongeur autonome à 40 mètres, mention nitrox confirmé',
+      cardNumber: 'A-03-1234567-2019-00042-FR',
+      issuedOn: inDays(-700),
+      expiresOn: inDays(12),
+    }),
+    creation('certification', {
+      agency: 'Emergency First Response',
+      level: 'Primary and Secondary Care',
+      expiresOn: inDays(-3),
+    }),
+    creation('insurance', {
+      insurer: longName,
+      validFrom: inDays(-400),
+      validTo: inDays(-35),
+    }),
+  ]);
+  await phone.signIn();
+  await phone.openTab(t('tabs.cards'));
+  await page.getByText(longName).waitFor();
+  await shot('lapsed');
+
+  await phone.set({notifications: 'denied'});
+  await phone.seed([
+    creation('insurance', {
+      insurer: longName,
+      validFrom: inDays(9),
+      validTo: inDays(40),
+    }),
+  ]);
+  await phone.sync();
+  const coming = page.getByRole('button', {name: t('cards.states.notStarted')});
+  await coming.waitFor();
+  await shot('not-started');
+
+  await coming.click();
+  await page.getByText(t('cards.reminders.off')).waitFor();
+  await shot('notifications-denied');
 };
