@@ -64,6 +64,6 @@ const useStyles = themedStyles(theme => ({
     borderTopRightRadius: 0,
     backgroundColor: theme.sea,
   },
-  edge: {justifyContent: 'space-between', columnGap: space.md},
+  edge: {justifyContent: 'space-between'},
   words: {maxWidth: '100%'},
 }));

@@ -1,10 +1,8 @@
 import Shield from 'lucide-react-native/icons/shield';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import {policyStateOn} from '../../models/cards/cover';
 import type {InsuranceCard} from '../../models/cards/wallet';
-import {space} from '../../stylesheets/tokens';
 import {useFormat} from '../generic/hooks/use-format';
 import {useToday} from '../generic/hooks/use-today';
 import {IconTile} from '../generic/IconTile';
@@ -30,7 +28,7 @@ export function PolicyRow({policy}: Props): ReactElement {
       onPress={() =>
         navigation.navigate('InsuranceDetail', {insuranceId: policy.id})
       }>
-      <Row wrap gap="xs" style={styles.term}>
+      <Row wrap>
         <Text variant="secondary" color="quiet">
           {format.t(`cards.terms.${isInForce ? 'inForce' : state}`, {
             from: format.date(policy.validFrom),
@@ -42,5 +40,3 @@ export function PolicyRow({policy}: Props): ReactElement {
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({term: {columnGap: space.sm}});

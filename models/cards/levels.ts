@@ -2,7 +2,7 @@ import {fold} from '../text';
 import type {CertificationData} from './certification';
 
 /** What picking a level fills in. The diver can change both values. */
-export type KnownLevel = Pick<
+type KnownLevel = Pick<
   CertificationData,
   'level' | 'aboveEntryLevel' | 'depthLimitM'
 >;

@@ -5,7 +5,7 @@ import type {Insurance} from './insurance';
 const DAYS_BEFORE_END = [30, 7];
 const TIME_OF_DAY = '09:00';
 
-export interface ExpiryReminder {
+interface ExpiryReminder {
   policy: Insurance;
   daysLeft: number;
   atEpochMs: number;

@@ -29,7 +29,7 @@ export function ownedWetsuits<Item extends GearData>(
   return gear.filter(item => item.category === 'wetsuit' && !item.retired);
 }
 
-export interface GearGroup<Item> {
+interface GearGroup<Item> {
   key: GearCategory | 'retired';
   data: Item[];
 }

@@ -15,7 +15,7 @@ export interface ServiceCountdown {
 
 export type GearStatus = Gear & {service: ServiceCountdown};
 
-export type ServiceState = 'untracked' | 'ok' | 'soon' | 'due';
+type ServiceState = 'untracked' | 'ok' | 'soon' | 'due';
 
 export function serviceStart(
   item: GearData,

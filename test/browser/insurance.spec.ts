@@ -154,3 +154,26 @@ test('an end before the start is refused under its field, until either date is p
   await kit.press('Save');
   await expect(kit.row('Your dive insurance ended on')).toBeVisible();
 });
+
+test('the switch in Settings asks, schedules and cancels, and signing out cancels too', async ({
+  phone,
+  page,
+}) => {
+  const {press} = await openKit(phone, 'Cards', [
+    policy('Reef Cover', -10, 50),
+  ]);
+  const notifications = page.getByRole('switch', {name: 'Notifications'});
+  await phone.openTab('More');
+  for (const days of [[], [20, 43], [], [20, 43]]) {
+    await notifications.click();
+    await expect(notifications).toBeChecked({checked: days.length > 0});
+    await expectRemindersIn(phone, days);
+  }
+
+  await press('Sign out');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: 'Sign out', exact: true})
+    .click();
+  await expectRemindersIn(phone, []);
+});
