@@ -57,6 +57,12 @@ export function Logbook({
   useScrollToTop(list);
   const isEmpty = dives?.length === 0 && search === '' && !isOutdated;
 
+  // The totals scan the whole logbook, so they wait for the rows.
+  const [shownSearch, setShownSearch] = useState(search);
+  if (!isOutdated && shownSearch !== search) {
+    setShownSearch(search);
+  }
+
   function find(text: string): void {
     setSearch(text);
     list.current?.scrollToOffset({offset: 0, animated: false});
@@ -104,7 +110,7 @@ export function Logbook({
     <Screen scrolls={false} {...chrome()}>
       <Column gap="sm" style={styles.top}>
         <PageTitle title={title}>
-          <TotalsLine filter={group || search ? filter : null} />
+          {dives && <TotalsLine group={group} search={shownSearch} />}
         </PageTitle>
         {!isEmpty && (
           <SearchBox

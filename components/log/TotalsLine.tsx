@@ -10,18 +10,20 @@ import {useFormat} from '../generic/hooks/use-format';
 import {useLiveQuery} from '../generic/hooks/use-live-query';
 import {Text} from '../generic/Text';
 
-/** Without a filter, the dives before this logbook count too. */
-export function TotalsLine({
-  filter,
-}: {
-  filter: DiveFilter | null;
-}): ReactElement | null {
+interface Props {
+  group?: DiveFilter;
+  search: string;
+}
+
+/** For the whole logbook, the dives before it count too. */
+export function TotalsLine({group, search}: Props): ReactElement | null {
   const {t} = useTranslation();
   const format = useFormat();
   const totals = useLiveQuery({
-    key: ['totals', filter],
+    key: ['totals', group, search],
     topics: ['dive', 'profile'],
-    read: data => (filter ? readTotals(data, filter) : readCareer(data)),
+    read: data =>
+      group || search ? readTotals(data, {...group, search}) : readCareer(data),
     keepPrevious: true,
   });
   if (!totals?.bottomTimeMin) {
