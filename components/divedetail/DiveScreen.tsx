@@ -30,6 +30,9 @@ import {DatePlate} from './DatePlate';
 import {DiveDiagram} from './DiveDiagram';
 import {DiveFacts} from './DiveFacts';
 
+/** A longer name gets smaller type, to fit beside the date. */
+const SHORT_NAME_LENGTH = 20;
+
 export function DiveScreen({route}: RouteProps<'DiveDetail'>): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
@@ -45,6 +48,7 @@ export function DiveScreen({route}: RouteProps<'DiveDetail'>): ReactElement {
   }
 
   const {dive, photoIds, previousId, nextId} = details;
+  const site = dive.site ?? t('dive.noSite');
   const rate = (comfort: Comfort): Promise<boolean> =>
     save([
       {
@@ -70,8 +74,12 @@ export function DiveScreen({route}: RouteProps<'DiveDetail'>): ReactElement {
       ]}>
       <Row gap="md">
         <Column fill>
-          <Text role="heading" variant="subtitle" color="action">
-            {dive.site ?? t('dive.noSite')}
+          <Text
+            role="heading"
+            variant={site.length > SHORT_NAME_LENGTH ? 'heading' : 'subtitle'}
+            weight="bold"
+            color="action">
+            {site}
           </Text>
           {dive.location && (
             <Text variant="secondary" color="quiet">

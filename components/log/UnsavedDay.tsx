@@ -21,7 +21,7 @@ export function UnsavedDay(): ReactElement | null {
     <Banner
       tone="amber"
       icon={RotateCcw}
-      message={t('log.unsavedDay', {date: format.date(date)})}
+      message={t('log.unsavedDay', {date: format.date(date, 'dayAndMonth')})}
       onPress={() => navigation.navigate('DayEntry')}
     />
   ) : null;

@@ -1,3 +1,6 @@
+import {localDateAt} from '../../../models/calendar';
+import {PROFILE_ID} from '../../../models/profile';
+import {newDive} from '../../support/local-data';
 import type {Tour} from '../support/tour';
 
 export const firstDay: Tour = async ({phone, page, t, button, shot}) => {
@@ -106,4 +109,35 @@ export const fullLogbook: Tour = async ({phone, page, t, button, shot}) => {
   await row(t('log.statistics.title')).click();
   await page.getByText(t('log.statistics.perYear')).waitFor();
   await shot('statistics');
+};
+
+export const longNames: Tour = async ({phone, page, t, button, shot}) => {
+  const dive = newDive({
+    date: localDateAt(Date.now()),
+    entryTime: '23:40',
+    site: 'Unterwasserpark Störmthal, from the old jetty to the second platform',
+    location: 'Störmthaler See, Leipziger Neuseenland, Sachsen',
+    buddy: 'Aleksandra Przybyszewska, Константин Рождественский',
+    maxDepthM: 102,
+    bottomTimeMin: 240,
+    waterTempC: -1.5,
+    suitType: 'drysuit',
+    leadKg: 12,
+    leadFeel: 'heavy',
+    tags: ['under the ice with a line tender on the surface', 'night'],
+  });
+  const profile = {units: 'imperial', priorDiveCount: 10_000} as const;
+  await phone.seed([dive, {type: 'profile', id: PROFILE_ID, create: profile}]);
+  await phone.signIn();
+  const row = page.getByRole('button', {name: 'Unterwasserpark'});
+  await row.waitFor();
+  await shot('long-list');
+  await row.click();
+  await button(t('log.deleteDive')).waitFor();
+  await shot('long-dive');
+  await button(t('actions.back')).click();
+  await button(t('log.logDive')).click();
+  await row.waitFor();
+  await page.getByText(t('diveForm.ordinals.second')).waitFor();
+  await shot('long-day');
 };
