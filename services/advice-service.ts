@@ -30,7 +30,7 @@ function matchesKind(columns: readonly string[]): string {
   return columns.map(name => `dives.${name} IS kind.${name}`).join(' AND ');
 }
 
-function readByTemperature(
+export function readByTemperature(
   {db}: LocalData,
   {min, max}: Range,
 ): Promise<DiveGroup[]> {

@@ -82,9 +82,9 @@ export function DestinationCard({
             )}
           </Text>
         </View>
-        <Row wrap style={styles.figures}>
+        <Row wrap gap="md">
           {figures.map(([key, value]) => (
-            <View key={key} style={styles.bounded}>
+            <View key={key} style={styles.figure}>
               <Text variant="secondary" color="mist">
                 {t(`assistant.card.${key}`)}
               </Text>
@@ -95,7 +95,7 @@ export function DestinationCard({
           ))}
         </Row>
       </DeepPanel>
-      <Panel style={styles.bottom}>
+      <Panel gap="xs" style={styles.bottom}>
         <YearStrip
           destination={destination}
           month={month}
@@ -121,7 +121,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: 0,
   },
   headline: {justifyContent: 'space-between', marginBottom: space.xs},
-  figures: {columnGap: space.xl},
+  figure: {flexGrow: 1, maxWidth: '100%'},
   bounded: {maxWidth: '100%'},
   bottom: {padding: space.md, borderTopLeftRadius: 0, borderTopRightRadius: 0},
 });

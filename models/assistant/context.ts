@@ -1,9 +1,10 @@
 import {z} from 'zod';
-import type {LoggedDive} from '../advice/question';
+import type {DiveGroup} from '../advice/question';
 import {stepOfSuit, SUIT_STEPS, type SuitStep} from '../advice/steps';
 import {adviseSuit, baseStepAt} from '../advice/suit';
 import type {CalendarDate} from '../calendar';
 import type {Certification} from '../cards/certification';
+import {isPresent} from '../collections';
 import {COMFORTS, type Dive} from '../dives/dive';
 import type {Totals} from '../dives/totals';
 import {isInOrder, measure, optional, text} from '../fields';
@@ -52,28 +53,26 @@ export const contextSchema = z.strictObject({
 });
 export type DiverContext = z.output<typeof contextSchema>;
 
-/** One dive that stands for all with the same suit, temperature and comfort. */
-export type SuitTally = LoggedDive & {waterTempC: number; dives: number};
 export type RecentSite = Pick<Dive, 'location'> & {site: string};
 
 interface Sources {
   certifications: readonly Certification[];
   career: Totals;
-  tallies: readonly SuitTally[];
+  groups: readonly DiveGroup[];
   /** Newest first. */
   sites: readonly RecentSite[];
   today: CalendarDate;
 }
 
 function suitHistoryOf(
-  tallies: readonly SuitTally[],
+  groups: readonly DiveGroup[],
 ): DiverContext['suitHistory'] {
   return SUIT_STEPS.flatMap(suit => {
-    const inSuit = tallies.filter(tally => stepOfSuit(tally) === suit);
+    const inSuit = groups.filter(group => stepOfSuit(group) === suit);
     return [...COMFORTS, null].flatMap(comfort => {
-      const alike = inSuit.filter(tally => tally.comfort === comfort);
-      const tempsC = alike.map(tally => tally.waterTempC);
-      const dives = alike.reduce((sum, tally) => sum + tally.dives, 0);
+      const alike = inSuit.filter(group => group.comfort === comfort);
+      const tempsC = alike.map(group => group.waterTempC).filter(isPresent);
+      const dives = alike.reduce((sum, {count = 1}) => sum + count, 0);
       return dives > 0
         ? [
             {
@@ -90,10 +89,10 @@ function suitHistoryOf(
 }
 
 /** The calculator's answers, so that the model and the cards never disagree with it. */
-function suitAdviceOf(tallies: readonly SuitTally[]): SuitRange[] {
+function suitAdviceOf(groups: readonly DiveGroup[]): SuitRange[] {
   const ranges: SuitRange[] = [];
   for (const celsius of GUIDE_TEMPS_C) {
-    const suit = adviseSuit(celsius, tallies).suggestedStep;
+    const suit = adviseSuit(celsius, groups).suggestedStep;
     const last = ranges.at(-1);
     if (last?.suit === suit) {
       last.toC = celsius;
@@ -112,7 +111,7 @@ function shorten(typed: string): string {
 export function buildContext({
   certifications,
   career,
-  tallies,
+  groups,
   sites,
   today,
 }: Sources): DiverContext {
@@ -128,8 +127,8 @@ export function buildContext({
       })),
     totalDives: career.diveCount,
     deepestM: career.deepestM,
-    suitHistory: suitHistoryOf(tallies),
-    suitAdvice: suitAdviceOf(tallies),
+    suitHistory: suitHistoryOf(groups),
+    suitAdvice: suitAdviceOf(groups),
     recentSites: sites
       .slice(0, CONTEXT_LIMITS.sites)
       .map(({site, location}) => ({

@@ -62,29 +62,17 @@ export interface Destination {
   highlights: ReadonlyArray<Row[8][number]>;
 }
 
-export const GUIDE: readonly Destination[] = ROWS.map(
-  ([
-    id,
-    area,
-    season,
-    waterTempsC,
-    depthsM,
-    current,
-    level,
-    minDives,
-    highlights,
-  ]) => ({
-    id,
-    area,
-    season,
-    waterTempsC,
-    depthsM,
-    current,
-    level,
-    minDives,
-    highlights,
-  }),
-);
+export const GUIDE: readonly Destination[] = ROWS.map(row => ({
+  id: row[0],
+  area: row[1],
+  season: row[2],
+  waterTempsC: row[3],
+  depthsM: row[4],
+  current: row[5],
+  level: row[6],
+  minDives: row[7],
+  highlights: row[8],
+}));
 
 /** Skips an id that only a newer guide knows. */
 export function findDestinations(ids: readonly string[]): Destination[] {
