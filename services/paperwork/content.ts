@@ -4,12 +4,12 @@ import {compareText} from '../../models/text';
 import {highestFirst, type PaperworkFacts} from '../../models/trips/facts';
 import {otherShoeSizes} from '../../models/trips/shoe-size';
 import {joinFacts} from '../../translation/formatter';
-import type {paperwork} from '../../translation/resources/en/paperwork';
+import type {en} from '../../translation/resources/en';
 import type {Block, Field, Form} from './form';
 import {cardName, type CardSource, photosOf} from './gaps';
 import type {Writer} from './writer';
 
-type SectionKey = keyof typeof paperwork.sections;
+type SectionKey = keyof typeof en.paperwork.sections;
 
 /** For a date that a card need not have, where a ruled line would ask for one. */
 const NO_DATE = '–';

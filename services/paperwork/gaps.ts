@@ -1,6 +1,6 @@
 import type {Certification} from '../../models/cards/certification';
 import type {Insurance} from '../../models/cards/insurance';
-import type {paperwork} from '../../translation/resources/en/paperwork';
+import type {en} from '../../translation/resources/en';
 
 const SIDES = ['front', 'back'] as const;
 
@@ -12,8 +12,8 @@ export type CardSource =
 export type Source =
   {type: 'contact' | 'experience' | 'body' | 'trip'} | CardSource;
 
-export type FieldKey = keyof typeof paperwork.fields;
-type PhotoGap = keyof typeof paperwork.photoGaps;
+export type FieldKey = keyof typeof en.paperwork.fields;
+type PhotoGap = keyof typeof en.paperwork.photoGaps;
 
 /** What the form lacks from one source. */
 export interface Gap {

@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 import {SIGNALS} from '../../models/signals';
-import {signals} from '../../translation/resources/en/signals';
+import {en} from '../../translation/resources/en';
 import {expect, test} from './support/fixtures';
 
 const button = (page: Page, name: string) =>
@@ -22,7 +22,7 @@ test('the chart shows 24 different pictures in groups, offline', async ({
 
   const pictures = new Set<string>();
   for (const signal of SIGNALS) {
-    const picture = button(page, signals.chart[signal].name).locator('svg');
+    const picture = button(page, en.signals.chart[signal].name).locator('svg');
     await picture.scrollIntoViewIfNeeded();
     expect((await picture.boundingBox()).height).toBeGreaterThan(150);
     pictures.add(await picture.innerHTML());
@@ -60,7 +60,7 @@ test('Next leads through every signal and stops at the last', async ({
 
   for (const signal of SIGNALS.slice(1)) {
     await button(page, 'Next').click();
-    await expect(heading(page, signals.chart[signal].name)).toBeInViewport();
+    await expect(heading(page, en.signals.chart[signal].name)).toBeInViewport();
   }
   await expect(page.getByText('24 of 24')).toBeVisible();
   await expect(button(page, 'Next')).toBeDisabled();
