@@ -7,7 +7,7 @@ import type {LocalData} from './database/local-data';
 import {queryRow} from './database/sql';
 import type {SharedFile} from './ports';
 
-export interface ExportContents {
+interface ExportContents {
   dives: number;
   gear: number;
 }

@@ -12,7 +12,7 @@ import {diveColumns} from './database/dive-index';
 import type {LocalData} from './database/local-data';
 import {queryRow} from './database/sql';
 
-export interface JobControl {
+interface JobControl {
   signal: AbortSignal;
   onProgress(share: number): void;
 }

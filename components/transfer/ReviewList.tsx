@@ -1,6 +1,6 @@
 import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, ScrollView, StyleSheet, View} from 'react-native';
 import {type Status, STATUSES, statusOf} from '../../models/import/candidate';
 import type {ReviewRow} from '../../models/import/review';
 import {PAGE_MARGIN, space} from '../../stylesheets/tokens';
@@ -47,15 +47,22 @@ export function ReviewList({
             })}
           </Text>
         </PageTitle>
-        <ChoiceChips
-          label={t('transfer.review.filter')}
-          options={filters.map(({filter, total}) => ({
-            value: filter,
-            label: t(`transfer.review.filters.${filter}`, {total}),
-          }))}
-          value={chosen}
-          onChange={setChosen}
-        />
+      </View>
+      <View>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.margins}>
+          <ChoiceChips
+            label={t('transfer.review.filter')}
+            options={filters.map(({filter, total}) => ({
+              value: filter,
+              label: t(`transfer.review.filters.${filter}`, {total}),
+            }))}
+            value={chosen}
+            onChange={setChosen}
+          />
+        </ScrollView>
       </View>
       <Divider />
       <FlatList
@@ -74,6 +81,6 @@ export function ReviewList({
 }
 
 const styles = StyleSheet.create({
-  top: {padding: PAGE_MARGIN, paddingBottom: space.xs},
-  margins: {paddingHorizontal: PAGE_MARGIN},
+  top: {padding: PAGE_MARGIN, paddingBottom: 0},
+  margins: {paddingHorizontal: PAGE_MARGIN, paddingBottom: space.xs},
 });

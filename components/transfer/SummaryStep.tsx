@@ -38,22 +38,15 @@ export function SummaryStep({
   return (
     <Screen
       footer={
-        <>
-          <Button
-            label={t('transfer.summary.openLog')}
-            onPress={() =>
-              navigation.popTo('Tabs', {
-                screen: 'log',
-                params: {screen: 'Log', pop: true},
-              })
-            }
-          />
-          <Button
-            kind="plain"
-            label={t('transfer.summary.another')}
-            onPress={onRestart}
-          />
-        </>
+        <Button
+          label={t('transfer.summary.openLog')}
+          onPress={() =>
+            navigation.popTo('Tabs', {
+              screen: 'log',
+              params: {screen: 'Log', pop: true},
+            })
+          }
+        />
       }>
       <PageTitle title={t('log.importCsv')} subtitle={fileName} />
       <AddedDives review={review} />
@@ -72,6 +65,11 @@ export function SummaryStep({
         ))}
       </Column>
       <PriorDivesOffer review={review} />
+      <Button
+        kind="plain"
+        label={t('transfer.summary.another')}
+        onPress={onRestart}
+      />
     </Screen>
   );
 }

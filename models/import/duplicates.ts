@@ -32,27 +32,45 @@ function isSameDive(a: DiveIdentity, b: DiveIdentity): boolean {
   );
 }
 
-/** Dives by date and site, so that a look-up meets only a few. */
+/** No folded site is in capitals. */
+const ANY_SITE = 'ANY';
+
+/** Two records of one dive share their entry time or their minutes. */
+function keysOf(
+  {entryTime, bottomTimeMin}: DiveIdentity,
+  sites: readonly string[],
+): string[] {
+  const byMinutes = sites.map(site => `${bottomTimeMin} ${site}`);
+  return entryTime
+    ? byMinutes.concat(sites.map(site => `${entryTime} ${site}`))
+    : byMinutes;
+}
+
+/** Dives filed so that a look-up meets only a few, however many share a day. */
 class DiveSet {
   private readonly days = new Map<string | null, Map<string, DiveIdentity[]>>();
 
   add(dive: DiveIdentity): void {
     const day = this.days.get(dive.date) ?? new Map<string, DiveIdentity[]>();
-    const site = siteKey(dive);
-    const dives = day.get(site) ?? [];
-    dives.push(dive);
-    this.days.set(dive.date, day.set(site, dives));
+    this.days.set(dive.date, day);
+    for (const key of keysOf(dive, [siteKey(dive), ANY_SITE])) {
+      const dives = day.get(key);
+      if (dives) {
+        dives.push(dive);
+      } else {
+        day.set(key, [dive]);
+      }
+    }
   }
 
   has(dive: DiveIdentity): boolean {
     const day = this.days.get(dive.date);
-    if (!day) {
-      return false;
-    }
-    const lists = dive.site
-      ? [day.get(siteKey(dive)), day.get('')]
-      : [...day.values()];
-    return lists.some(list => list?.some(other => isSameDive(dive, other)));
+    return (
+      day !== undefined &&
+      keysOf(dive, dive.site ? [siteKey(dive), ''] : [ANY_SITE]).some(key =>
+        day.get(key)?.some(other => isSameDive(dive, other)),
+      )
+    );
   }
 }
 

@@ -7,7 +7,7 @@ import {TIME_UNITS, type TimeUnit, TOO_MANY_HOURS} from './values/durations';
 import {SMALLEST_CUBIC_FEET} from './values/kit';
 import {readMeasure, readNumber, systemOf} from './values/numbers';
 
-export interface ColumnFacts {
+interface ColumnFacts {
   field: ImportField | null;
   header: Header;
   values: readonly string[];

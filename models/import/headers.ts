@@ -6,7 +6,7 @@ import {type Concept, headerWord} from './words/header-words';
 import type {WrittenUnit} from './words/value-words';
 import {wordsOf} from './words/vocabulary';
 
-export interface HeaderMatch {
+interface HeaderMatch {
   /** Lower is better. */
   rank: number;
   needsValues: boolean;

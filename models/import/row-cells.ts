@@ -13,7 +13,7 @@ import {readChoice} from './values/kit';
 import {readMeasure} from './values/numbers';
 import {unitSystemWord} from './words/value-words';
 
-export type MappedColumn = ColumnMapping & {index: number; header: Header};
+type MappedColumn = ColumnMapping & {index: number; header: Header};
 export type ColumnsByField = ReadonlyMap<ImportField | null, MappedColumn[]>;
 
 const UNUSUAL = /[^ -~]/;

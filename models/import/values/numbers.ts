@@ -7,7 +7,7 @@ import {
 import {unitWord, type WrittenUnit} from '../words/value-words';
 import {simplify} from '../words/vocabulary';
 
-export interface Measure {
+interface Measure {
   value: number;
   /** Null when the cell names no unit. */
   system: UnitSystem | null;
