@@ -25,7 +25,7 @@ interface PackingGroup {
   items: PackingItem[];
 }
 
-export interface PackingList {
+interface PackingList {
   groups: PackingGroup[];
   /** Both count only what is taken. */
   packedCount: number;

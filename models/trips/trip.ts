@@ -10,7 +10,7 @@ import {
 import {GEAR_CATEGORIES} from '../gear/gear';
 
 export const PLANNED_DIVES = {min: 0, max: 500};
-export const MAX_RENTALS = 20;
+const MAX_RENTALS = 20;
 
 const rentalSchema = z.object({
   category: z.enum(GEAR_CATEGORIES),

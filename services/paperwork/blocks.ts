@@ -74,8 +74,8 @@ function photoBox(photoId: string, width: number, {sizeOf}: Materials): Box {
   return {
     height: frame.height,
     marks: [
-      {kind: 'photo', photoId, ...frame},
       {kind: 'outline', ink: 'hairline', ...frame},
+      {kind: 'photo', photoId, ...frame},
     ],
   };
 }

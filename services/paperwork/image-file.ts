@@ -1,4 +1,6 @@
-export interface ImageFile {
+import {buf as crc32} from 'crc-32';
+
+interface ImageFile {
   format: 'jpeg' | 'png';
   /** EXIF's code for how the stored pixels are turned and mirrored, 1 to 8. */
   orientation: number;
@@ -6,7 +8,7 @@ export interface ImageFile {
 
 const UPRIGHT = 1;
 const JPEG = {start: 0xffd8, exif: 0xffe1, pixels: 0xffda, end: 0xffd9};
-const PNG = {start: 0x89504e47, end: 0x49454e44};
+const PNG = {start: 0x89504e47, firstChunk: 8, end: 0x49454e44};
 const EXIF = {name: 0x45786966, littleEndian: 0x4949, orientationTag: 0x0112};
 const EXIF_ENTRY_BYTES = 12;
 
@@ -20,20 +22,6 @@ function orientationIn(tiff: DataView): number {
     }
   }
   return UPRIGHT;
-}
-
-function requireEnd(
-  isEndAt: (offset: number) => boolean,
-  first: number,
-  last: number,
-): void {
-  // Some cameras append their own data after the image's end.
-  for (let offset = last; offset >= first; offset--) {
-    if (isEndAt(offset)) {
-      return;
-    }
-  }
-  throw new Error('The image file is cut off.');
 }
 
 function inspectJpeg(view: DataView): ImageFile {
@@ -50,12 +38,28 @@ function inspectJpeg(view: DataView): ImageFile {
     }
     segment += 2 + view.getUint16(segment + 2);
   }
-  requireEnd(
-    at => view.getUint16(at) === JPEG.end,
-    segment,
-    view.byteLength - 2,
-  );
-  return {format: 'jpeg', orientation};
+  // Some cameras append their own data after the image's end.
+  for (let at = view.byteLength - 2; at > segment; at--) {
+    if (view.getUint16(at) === JPEG.end) {
+      return {format: 'jpeg', orientation};
+    }
+  }
+  throw new Error('The JPEG is cut off.');
+}
+
+/** pdf-lib's decoder can loop for ever on a damaged PNG, so every chunk is checked first. */
+function inspectPng(bytes: Uint8Array, view: DataView): ImageFile {
+  for (let chunk = PNG.firstChunk; ;) {
+    const type = chunk + 4;
+    const checksum = type + 4 + view.getUint32(chunk);
+    if (view.getInt32(checksum) !== crc32(bytes.subarray(type, checksum))) {
+      throw new Error('The PNG is damaged.');
+    }
+    if (view.getUint32(type) === PNG.end) {
+      return {format: 'png', orientation: UPRIGHT};
+    }
+    chunk = checksum + 4;
+  }
 }
 
 /**
@@ -68,8 +72,7 @@ export function inspectImage(bytes: Uint8Array): ImageFile {
     return inspectJpeg(view);
   }
   if (view.getUint32(0) === PNG.start) {
-    requireEnd(at => view.getUint32(at) === PNG.end, 0, view.byteLength - 4);
-    return {format: 'png', orientation: UPRIGHT};
+    return inspectPng(bytes, view);
   }
   throw new Error('The file is neither a JPEG nor a PNG.');
 }

@@ -6,7 +6,7 @@ import {cardsFor, shopForm} from './content';
 import {type Gap, photoGapsOf, photosOf, type Source} from './gaps';
 import {createWriter} from './writer';
 
-export interface PaperworkOptions {
+interface PaperworkOptions {
   language: Language;
   email: string;
   /** Null, or a rejection, for a photo that is not on this device. */

@@ -14,7 +14,7 @@ interface Sources {
   readFont: FileStore['readFont'];
 }
 
-export interface PrintedForm {
+interface PrintedForm {
   bytes: Uint8Array;
   pageCount: number;
   printedPhotoIds: ReadonlySet<string>;

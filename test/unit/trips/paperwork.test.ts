@@ -166,6 +166,10 @@ test.each([
     async () => Buffer.from('<html>Sign in to the hotel’s Wi-Fi</html>'),
   ],
   ['a cut-off JPEG', () => cutOff(image().jpeg())],
+  [
+    'a PNG with a hole',
+    async () => (await image().png().toBuffer()).fill(0, 100, 140),
+  ],
   ['a cut-off PNG', () => cutOff(image().png())],
 ])(
   'a photo that is %s is named, and the PDF is still made',
