@@ -10,11 +10,11 @@ import type {PackingItem} from '../../models/trips/packing';
 import {useAdapters} from '../../store/hooks';
 import {space} from '../../stylesheets/tokens';
 import {themedStyles} from '../../stylesheets/use-theme';
-import type {Formatter} from '../../translation/formatter';
-import {Badge} from '../generic/Badge';
+import {type Formatter, joinFacts} from '../../translation/formatter';
 import {CheckMark} from '../generic/CheckMark';
 import {GearPictogram} from '../generic/GearPictogram';
 import {useFormat} from '../generic/hooks/use-format';
+import {Icon} from '../generic/Icon';
 import {IconButton} from '../generic/IconButton';
 import {Column, Row} from '../generic/Layout';
 import {Text} from '../generic/Text';
@@ -44,7 +44,13 @@ function ItemRow({item, onChange}: Props): ReactElement {
   const {haptics} = useAdapters();
   const {key, isPacked, isTaken} = item;
   const name = nameOf(item, format);
-  const model = item.kind === 'gear' ? format.gear(item.gear) : name;
+  const gear = item.kind === 'gear' ? item.gear : null;
+  const model = gear ? format.gear(gear) : name;
+  const detail = joinFacts(
+    !isTaken && t('trips.packing.notTaking'),
+    model !== name && model,
+    gear && format.quantity('thickness', gear.thicknessMm),
+  );
 
   function tick(): void {
     haptics.tick();
@@ -53,9 +59,7 @@ function ItemRow({item, onChange}: Props): ReactElement {
 
   const label = (
     <>
-      {item.kind === 'gear' && (
-        <GearPictogram category={item.gear.category} size={40} />
-      )}
+      {gear && <GearPictogram category={gear.category} size={40} />}
       <Column fill>
         <Text
           weight="semibold"
@@ -63,9 +67,9 @@ function ItemRow({item, onChange}: Props): ReactElement {
           style={!isTaken && styles.struck}>
           {name}
         </Text>
-        {model !== name && (
+        {detail !== '' && (
           <Text variant="secondary" color="quiet">
-            {model}
+            {detail}
           </Text>
         )}
       </Column>
@@ -84,13 +88,9 @@ function ItemRow({item, onChange}: Props): ReactElement {
           {label}
         </Touchable>
       ) : (
-        <Row style={[styles.item, styles.withoutBox]}>
+        <Row gap="md" style={styles.item}>
+          <Icon glyph={House} color="quiet" size={26} />
           {label}
-          <Badge
-            tone="neutral"
-            icon={House}
-            label={t('trips.packing.notTaking')}
-          />
         </Row>
       )}
       {item.kind === 'own' ? (
@@ -132,6 +132,6 @@ const useStyles = themedStyles(theme => ({
     gap: space.md,
     paddingVertical: space.sm,
   },
-  withoutBox: {paddingLeft: 38},
+
   struck: {textDecorationLine: 'line-through'},
 }));

@@ -67,6 +67,8 @@ export function describeFinding(
   today: CalendarDate,
 ): string {
   const {t} = format;
+  const unbroken = (day: CalendarDate): string =>
+    format.date(day).replace(/ /g, '\u00a0');
   switch (finding.reason) {
     case 'certified':
       return cardName({type: 'certification', card: finding.card});
@@ -82,12 +84,12 @@ export function describeFinding(
     case 'cardExpires':
       return t('trips.findings.cardExpires', {
         card: finding.card.level,
-        date: format.date(finding.day),
+        date: unbroken(finding.day),
       });
     case 'uncovered':
     case 'longBreak':
       return t(`trips.findings.${finding.reason}`, {
-        date: format.date(finding.day),
+        date: unbroken(finding.day),
       });
     case 'serviceDueByDate':
       return t(
@@ -96,7 +98,7 @@ export function describeFinding(
           : 'trips.findings.serviceWillBeDue',
         {
           item: describeGear(finding.item, format),
-          date: format.date(finding.day),
+          date: unbroken(finding.day),
         },
       );
     case 'serviceDueByDives':

@@ -36,7 +36,12 @@ export const firstTrip: Tour = async ({phone, page, t, button, shot}) => {
   await button(t('paperwork.sheet.title')).waitFor();
   await shot('new');
 
+  await page.route(/\.ttf$/, route => route.abort());
   await button(t('paperwork.sheet.title')).click();
+  await button(t('actions.retry')).waitFor();
+  await shot('paperwork-failed');
+  await page.unrouteAll();
+  await button(t('actions.retry')).click();
   await button(t('paperwork.sheet.shareAnyway')).waitFor();
   await shot('paperwork-blank');
 };
