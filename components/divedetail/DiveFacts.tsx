@@ -4,6 +4,9 @@ import type {Dive} from '../../models/dives/dive';
 import {Facts} from '../generic/Facts';
 import {useFormat} from '../generic/hooks/use-format';
 
+/** About as many letters as a column holds on a small phone. */
+const COLUMN_LENGTH = 10;
+
 export function DiveFacts({dive}: {dive: Dive}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
@@ -21,24 +24,18 @@ export function DiveFacts({dive}: {dive: Dive}): ReactElement {
     ['tankMaterial', format.tank(dive)],
     ['gas', format.gas(dive.gas)],
     ['waterType', dive.waterType && t(`dive.waterTypes.${dive.waterType}`)],
+    ['buddy', dive.buddy],
     ['startPressureBar', format.quantity('pressure', dive.startPressureBar)],
     ['endPressureBar', format.quantity('pressure', dive.endPressureBar)],
   ] as const;
   return (
-    <>
-      <Facts
-        columns={3}
-        facts={values.map(([field, value]) => ({
-          label: t(`dive.fields.${field}`),
-          value,
-        }))}
-      />
-      {dive.buddy && (
-        <Facts
-          columns={1}
-          facts={[{label: t('dive.fields.buddy'), value: dive.buddy}]}
-        />
-      )}
-    </>
+    <Facts
+      columns={3}
+      facts={values.map(([field, value]) => ({
+        label: t(`dive.fields.${field}`),
+        value,
+        isWide: field === 'buddy' && (value ?? '').length > COLUMN_LENGTH,
+      }))}
+    />
   );
 }

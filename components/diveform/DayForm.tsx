@@ -25,8 +25,7 @@ import {OpenDive} from './OpenDive';
 import {carriedTitle} from './summaries';
 import {useDayEntry} from './use-day-entry';
 
-/** Keeps the title, or the two dives above, in sight when scrolling to a dive. */
-const ROOM_ABOVE = 148;
+const FOLDED_HEIGHT = 74;
 
 interface Props {
   initial: DayDraft;
@@ -54,8 +53,10 @@ export function DayForm({initial, isRestored, tripId}: Props): ReactElement {
 
   function bringIntoView({nativeEvent: {layout}}: LayoutChangeEvent): void {
     if (scrolledToId.current !== open.id) {
+      // At first the date stays in sight. After that, the keyboard needs the room.
+      const roomAbove = (scrolledToId.current ? 1 : 2) * FOLDED_HEIGHT;
       scrolledToId.current = open.id;
-      scroll.current?.scrollTo({y: Math.max(0, layout.y - ROOM_ABOVE)});
+      scroll.current?.scrollTo({y: Math.max(0, layout.y - roomAbove)});
     }
   }
 

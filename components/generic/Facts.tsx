@@ -7,6 +7,8 @@ export interface Fact {
   label: string;
   /** A fact that is not recorded is left out. */
   value: string | null;
+  /** Takes a row of its own. */
+  isWide?: boolean;
 }
 
 interface Props {
@@ -22,10 +24,13 @@ export function Facts({facts, columns = 2}: Props): ReactElement | null {
   }
   return (
     <View style={styles.grid}>
-      {recorded.map(({label, value}) => (
+      {recorded.map(({label, value, isWide}) => (
         <View
           key={label}
-          style={[styles.cell, {width: `${Math.floor(100 / columns)}%`}]}>
+          style={[
+            styles.cell,
+            {width: `${isWide ? 100 : Math.floor(100 / columns)}%`},
+          ]}>
           <Text variant="label" color="action">
             {label}
           </Text>
