@@ -3,7 +3,7 @@ import {existsSync} from 'node:fs';
 import {userInfo} from 'node:os';
 import {Client, DatabaseError, escapeIdentifier} from 'pg';
 
-export interface ThrowawayDatabase {
+interface ThrowawayDatabase {
   url: string;
   drop(): Promise<void>;
 }

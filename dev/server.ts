@@ -19,7 +19,7 @@ import {standInModel} from './assistant/stand-in-model';
 import {createInbox, type Inbox, type InboxMail} from './inbox';
 import {seedAccount} from './seed';
 
-export interface DevApiOptions {
+interface DevApiOptions {
   databaseUrl: string;
   photoDirectory: string;
   model?: TravelModel;

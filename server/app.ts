@@ -1,5 +1,5 @@
 import express, {type Express} from 'express';
-import helmet from 'helmet';
+import {strictTransportSecurity, xContentTypeOptions} from 'helmet';
 import {accountRoutes} from './accounts/routes';
 import {assistantRoutes} from './assistant/routes';
 import {requireAccount} from './auth/require-account';
@@ -15,13 +15,16 @@ export function createApp(context: ServerContext): Express {
   const app = express();
   // No answer is cached, so hashing each one would be wasted.
   app.disable('etag');
-  app.use(helmet(), logRequests(context.logger));
+  app.disable('x-powered-by');
+  // Helmet's other headers protect web pages, and this server has none.
+  app.use(strictTransportSecurity(), xContentTypeOptions());
+  app.use(logRequests(context.logger));
 
   app.get('/health', async (_request, response) => {
     await query(context.pool, 'SELECT 1');
     response.json({ok: true});
   });
-  app.use(authRoutes(context));
+  app.use('/auth', authRoutes(context));
 
   // Every route below this line is private.
   app.use(requireAccount(context));

@@ -5,7 +5,7 @@ import {SYNC_LIMITS} from '../models/sync/protocol';
 export const KIB = 1024;
 export const MIB = 1024 * KIB;
 
-export interface Rate {
+interface Rate {
   count: number;
   perMs: number;
 }

@@ -6,7 +6,7 @@ import {digest} from './digest';
 import {ApiError} from './errors';
 import type {RateName} from './limits';
 
-export interface Allowance {
+interface Allowance {
   /** Counts one use across all server processes. Throws `rate_limited` past the limit. */
   spend(): Promise<void>;
   refund(): Promise<void>;

@@ -2,7 +2,7 @@ import sharp, {type Sharp} from 'sharp';
 import {createQueue} from '../../models/queue';
 import {ApiError} from '../errors';
 
-export interface CleanImage {
+interface CleanImage {
   format: 'jpeg' | 'png';
   encoder: Sharp;
 }

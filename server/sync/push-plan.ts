@@ -21,7 +21,7 @@ export interface EncodedRecord {
   bytes: number;
 }
 
-export interface PushPlan {
+interface PushPlan {
   /** To store exactly as the device sent them, so it need not get them back. */
   asSent: EncodedRecord[];
   /** To store, and to send back, as the device's copy differs. */

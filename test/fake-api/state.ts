@@ -23,7 +23,7 @@ export interface FakeSignIn {
   refreshTokens: string[];
 }
 
-export interface FakeModes {
+interface FakeModes {
   /** Holds every request back this long. */
   delayMs: number;
   /** Drops every connection without an answer. */
