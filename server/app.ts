@@ -7,7 +7,6 @@ import {authRoutes} from './auth/routes';
 import type {ServerContext} from './context';
 import {query} from './database';
 import {answerErrors, refuseUnknownRoute} from './errors';
-import {logRequests} from './logging';
 import {photoRoutes} from './photos/routes';
 import {syncRoutes} from './sync/routes';
 
@@ -18,7 +17,6 @@ export function createApp(context: ServerContext): Express {
   app.disable('x-powered-by');
   // Helmet's other headers protect web pages, and this server has none.
   app.use(strictTransportSecurity(), xContentTypeOptions());
-  app.use(logRequests(context.logger));
 
   app.get('/health', async (_request, response) => {
     await query(context.pool, 'SELECT 1');

@@ -55,10 +55,13 @@ function toApiError(error: unknown): ApiError {
 }
 
 export function answerErrors(logger: Logger): ErrorRequestHandler {
-  return (error: unknown, _request, response, _next) => {
+  return (error: unknown, {method, route}, response, _next) => {
     const failure = toApiError(error);
     const {code, message, details} = failure;
-    if (ERROR_STATUS[code] >= 500) {
+    const status = ERROR_STATUS[code];
+    // The route's pattern holds nothing that the caller wrote.
+    logger.info({method, route: route?.path, status}, code);
+    if (status >= 500) {
       logFailure(logger, code, details.cause ?? failure);
     }
     if (response.headersSent) {
@@ -69,6 +72,6 @@ export function answerErrors(logger: Logger): ErrorRequestHandler {
       response.set('Retry-After', String(details.retryAfterSeconds));
     }
     const body: ErrorBody = {error: {code, message, field: details.field}};
-    response.status(ERROR_STATUS[code]).type('json').json(body);
+    response.status(status).type('json').json(body);
   };
 }

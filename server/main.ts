@@ -2,13 +2,14 @@ import {once} from 'node:events';
 import {access, constants, mkdir} from 'node:fs/promises';
 import {createServer, type Server} from 'node:http';
 import {setTimeout as sleep} from 'node:timers/promises';
+import {pino} from 'pino';
 import {HOUR_MS, SECOND_MS} from '../models/calendar';
 import {createApp} from './app';
 import {createChatModel} from './assistant/chat-model';
 import type {ServerContext} from './context';
 import {createPool} from './database';
 import {DEFAULT_LIMITS} from './limits';
-import {createLogger, logFailure} from './logging';
+import {logFailure} from './logging';
 import {createSmtpMailer} from './mail/mailer';
 import {migrate} from './migrate';
 import {restrictImageLibrary} from './photos/clean-image';
@@ -25,7 +26,7 @@ function blame(setting: string): (error: NodeJS.ErrnoException) => never {
 }
 
 async function prepareContext(settings: Settings): Promise<ServerContext> {
-  const logger = createLogger();
+  const logger = pino();
   await mkdir(settings.PHOTO_DIR, {recursive: true})
     .then(() => access(settings.PHOTO_DIR, constants.W_OK))
     .catch(blame('PHOTO_DIR'));

@@ -1,3 +1,4 @@
+import {promisify} from 'node:util';
 import {constants} from 'node:zlib';
 import compression from 'compression';
 import {raw, Router} from 'express';
@@ -42,10 +43,10 @@ function toJson(answer: SyncAnswer): string {
 export function syncRoutes(context: ServerContext): Router {
   const {limits} = context;
   const inTurn = createQueue(BULK.atOnce);
+  const compress = promisify(compression(FASTEST));
   return Router().post(
     '/sync',
     raw({type: 'json', limit: limits.pageBytes + ENVELOPE_BYTES}),
-    compression(FASTEST),
     async (request, response) => {
       const body: Buffer = request.body ?? Buffer.alloc(0);
       const run = () =>
@@ -57,6 +58,10 @@ export function syncRoutes(context: ServerContext): Router {
       const answer = await (body.length > BULK.aboveBytes
         ? inTurn(run)
         : run());
+      // Most answers are empty, and preparing to compress would be a good part of their cost.
+      if ('records' in answer && answer.records.length > 0) {
+        await compress(request, response);
+      }
       response.type('json').send(toJson(answer));
     },
   );
