@@ -27,10 +27,8 @@ export function DeepFigure({label, value, children}: Props): ReactElement {
       </Text>
       <Text
         variant={variant}
-        numberOfLines={variant === 'subtitle' ? 2 : 1}
-        adjustsFontSizeToFit
         color="white"
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={variant === 'figure' ? 1 : 1.2}
         style={{lineHeight: typeScale.figure.lineHeight}}>
         {value}
       </Text>
