@@ -9,6 +9,7 @@ import {
   kitToWear,
   OPENING_INPUTS,
 } from '../../models/advice/calculator';
+import {nearestWholeDegree} from '../../models/advice/comfort-chart';
 import type {Digest} from '../../models/advice/question';
 import {isPresent, pick} from '../../models/collections';
 import type {Profile} from '../../models/profile';
@@ -48,18 +49,20 @@ interface Props {
   waterTempC?: number;
 }
 
-function Calculator({
-  profile,
-  digest,
-  waterTempC = OPENING_INPUTS.waterTempC,
-}: Props): ReactElement {
+function Calculator({profile, digest, waterTempC}: Props): ReactElement {
   const {t} = useTranslation();
   const {units} = useFormat();
   const navigation = useAppNavigation();
   const {bodyWeightKg, heightCm} = profile;
   const form = useSchemaForm(
     calculatorSchema,
-    {...OPENING_INPUTS, waterTempC, bodyWeightKg, heightCm},
+    {
+      ...OPENING_INPUTS,
+      waterTempC:
+        waterTempC ?? nearestWholeDegree(OPENING_INPUTS.waterTempC, units),
+      bodyWeightKg,
+      heightCm,
+    },
     'onChange',
   );
   const typed = useWatch({control: form.control});
