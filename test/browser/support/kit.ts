@@ -45,7 +45,7 @@ export function kitOn(phone: Phone) {
   };
 }
 
-export async function openKit(phone: Phone, tab: 'Gear' | 'Cards', edits = []) {
+export async function openKit(phone: Phone, tab: string, edits = []) {
   await phone.seed(edits);
   await phone.signIn();
   await phone.openTab(tab);

@@ -6,14 +6,8 @@ import {
   SUIT_STEPS,
   warmthOf,
 } from '../../../models/advice/steps';
-import {
-  COMFORTS,
-  LEAD_FEELS,
-  SUIT_TYPES,
-  TANK_MATERIALS,
-  WATER_TYPES,
-} from '../../../models/dives/dive';
 import cases from '../../fixtures/advice-cases.json';
+import {diveFields, questionFields} from './arbitraries';
 
 test.each(cases)('$name', ({question, dives, expect: expected}) => {
   expect(advise(question, dives)).toMatchObject(expected);
@@ -64,31 +58,9 @@ test.each(SUIT_STEPS)(
 );
 
 describe('for any logbook', () => {
-  const maybe = values => fc.option(fc.constantFrom(...values));
-  const temperature = fc
-    .integer({min: 140, max: 320})
-    .map(tenths => tenths / 10);
-  const waterAndTank = {
-    waterType: maybe(WATER_TYPES),
-    tankMaterial: maybe(TANK_MATERIALS),
-    tankLitres: maybe([9, 11.1, 12, 15]),
-  };
-  const anyDive = fc.record({
-    id: fc.uuid(),
-    waterTempC: fc.option(temperature),
-    suitType: maybe(SUIT_TYPES),
-    suitThicknessMm: maybe([1, 2, 3, 4, 5, 6, 7]),
-    comfort: maybe(COMFORTS),
-    leadKg: fc.option(fc.nat(16)),
-    leadFeel: maybe(LEAD_FEELS),
-    ...waterAndTank,
-  });
+  const anyDive = fc.record({id: fc.uuid(), ...diveFields});
   const logbook = fc.array(anyDive, {maxLength: 40, size: 'max'});
-  const anyQuestion = fc.record({
-    waterTempC: temperature,
-    bodyWeightKg: fc.integer({min: 20, max: 250}),
-    ...waterAndTank,
-  });
+  const anyQuestion = fc.record(questionFields);
   const holds = check =>
     fc.assert(fc.property(anyQuestion, logbook, anyDive, check));
 
