@@ -9,7 +9,7 @@ export type DiveIdentity = Pick<
   'date' | 'entryTime' | 'site' | 'maxDepthM' | 'bottomTimeMin'
 >;
 
-/** 0.3 m is a foot, and the rest absorbs binary fractions. */
+/** Another log may have rounded a depth to whole feet. The rest absorbs binary fractions. */
 const DEPTH_TOLERANCE_M = 0.3 + 1e-9;
 
 function siteKey({site}: DiveIdentity): string {
@@ -22,13 +22,17 @@ function isTimed({entryTime}: DiveIdentity): boolean {
 }
 
 /** For two dives of one day whose sites do not tell them apart. */
-function isSameDive(a: DiveIdentity, b: DiveIdentity): boolean {
+function isSameDive(
+  a: DiveIdentity,
+  b: DiveIdentity,
+  toleranceM: number,
+): boolean {
   if (isTimed(a) && isTimed(b)) {
     return a.entryTime === b.entryTime;
   }
   return (
     a.bottomTimeMin === b.bottomTimeMin &&
-    Math.abs((a.maxDepthM ?? NaN) - (b.maxDepthM ?? NaN)) <= DEPTH_TOLERANCE_M
+    Math.abs((a.maxDepthM ?? NaN) - (b.maxDepthM ?? NaN)) <= toleranceM
   );
 }
 
@@ -63,12 +67,12 @@ class DiveSet {
     }
   }
 
-  has(dive: DiveIdentity): boolean {
+  has(dive: DiveIdentity, toleranceM: number): boolean {
     const day = this.days.get(dive.date);
     return (
       day !== undefined &&
       keysOf(dive, dive.site ? [siteKey(dive), ''] : [ANY_SITE]).some(key =>
-        day.get(key)?.some(other => isSameDive(dive, other)),
+        day.get(key)?.some(other => isSameDive(dive, other, toleranceM)),
       )
     );
   }
@@ -114,9 +118,9 @@ export function* markDuplicates(
   yield* inSlices(candidates, [0.9, 1], candidate => {
     const {dive, problems} = candidate;
     let duplicateOf: Candidate['duplicateOf'] = null;
-    if (paired?.has(candidate) || logged.has(dive)) {
+    if (paired?.has(candidate) || logged.has(dive, DEPTH_TOLERANCE_M)) {
       duplicateOf = 'logbook';
-    } else if (earlier.has(dive)) {
+    } else if (earlier.has(dive, 0)) {
       duplicateOf = 'file';
     } else if (!isBackup && problems.length === 0) {
       earlier.add(dive);

@@ -91,3 +91,10 @@ test('dives that all say midnight are told apart by depth and minutes', () => {
   );
   expect(dives.map(dive => dive.status)).toEqual(['ready', 'ready']);
 });
+
+test('untimed dives of one file that differ by 0.1 m are two dives', () => {
+  const {dives} = read(
+    `${HEADER}\n2024-05-02,,Wall,30,51\n2024-05-02,,Wall,29.9,51`,
+  );
+  expect(dives.map(dive => dive.status)).toEqual(['ready', 'ready']);
+});
