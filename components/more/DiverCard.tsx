@@ -38,7 +38,7 @@ export function DiverCard(): ReactElement {
                 : ' '}
             </Text>
             <Text variant="secondary" color="white">
-              {joinFacts(email, body)}
+              {body ? `${email}\n${body}` : email}
             </Text>
           </Column>
           <Icon glyph={Pencil} color="white" />
