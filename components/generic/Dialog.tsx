@@ -1,11 +1,12 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
+import {Platform, ScrollView} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radius, space} from '../../stylesheets/tokens';
 import {themedStyles} from '../../stylesheets/use-theme';
 import {Button, type ButtonProps} from './Button';
 import {Column} from './Layout';
-import {Overlay} from './Overlay';
+import {InOverlayContext, Overlay} from './Overlay';
 import {Text} from './Text';
 
 interface Props {
@@ -26,11 +27,25 @@ export function Dialog({
 }: Props): ReactElement {
   const styles = useStyles();
   const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  // An answer may close the overlay underneath, which iOS leaves on screen for good if this one is still there.
+  const leavesFirst = useContext(InOverlayContext) && Platform.OS === 'ios';
+  const [answer, setAnswer] = useState<ButtonProps>();
   return (
-    <Overlay label={title} onClose={onCancel} style={styles.centred}>
+    <Overlay
+      label={title}
+      onClose={onCancel}
+      onFadedOut={answer?.onPress}
+      style={styles.centred}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        style={styles.dialog}
+        style={[
+          styles.dialog,
+          {
+            marginTop: insets.top + space.xl,
+            marginBottom: insets.bottom + space.xl,
+          },
+        ]}
         contentContainerStyle={styles.content}>
         <Column gap="sm">
           <Text role="heading" variant="subtitle">
@@ -40,7 +55,11 @@ export function Dialog({
         </Column>
         <Column gap="sm">
           {actions.map(action => (
-            <Button key={action.label} {...action} />
+            <Button
+              key={action.label}
+              {...action}
+              onPress={leavesFirst ? () => setAnswer(action) : action.onPress}
+            />
           ))}
           <Button
             kind="secondary"
@@ -57,7 +76,7 @@ const useStyles = themedStyles(theme => ({
   centred: {justifyContent: 'center'},
   dialog: {
     flexGrow: 0,
-    margin: space.xl,
+    marginHorizontal: space.xl,
     borderRadius: radius.sheet,
     borderWidth: 1,
     borderColor: theme.hairline,

@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {createContext, type ReactElement, type ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -9,9 +9,13 @@ import {
 } from 'react-native';
 import {themedStyles} from '../../stylesheets/use-theme';
 
+export const InOverlayContext = createContext(false);
+
 interface Props {
   label: string;
   onClose: () => void;
+  /** Once this is set, the overlay fades out, and iOS then calls it. */
+  onFadedOut?: () => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -24,6 +28,7 @@ interface Props {
 export function Overlay({
   label,
   onClose,
+  onFadedOut,
   style,
   children,
 }: Props): ReactElement {
@@ -35,6 +40,8 @@ export function Overlay({
       navigationBarTranslucent
       animationType="fade"
       aria-label={label}
+      visible={!onFadedOut}
+      onDismiss={onFadedOut}
       onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>
         <Pressable
@@ -43,7 +50,7 @@ export function Overlay({
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        {children}
+        <InOverlayContext value>{children}</InOverlayContext>
       </KeyboardAvoidingView>
     </Modal>
   );

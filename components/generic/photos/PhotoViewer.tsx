@@ -4,13 +4,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, StatusBar, View} from 'react-native';
+import {StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {space} from '../../../stylesheets/tokens';
 import {themedStyles} from '../../../stylesheets/use-theme';
 import {Dialog} from '../Dialog';
 import {IconButton} from '../IconButton';
 import {Row} from '../Layout';
+import {Overlay} from '../Overlay';
 import {Pager} from '../Pager';
 import {Text} from '../Text';
 import {PhotoImage} from './PhotoImage';
@@ -46,12 +47,7 @@ export function PhotoViewer({
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={t('photos.title')}
-      onRequestClose={onClose}>
+    <Overlay label={t('photos.title')} onClose={onClose}>
       <StatusBar barStyle="light-content" />
       <View
         style={[
@@ -91,7 +87,7 @@ export function PhotoViewer({
             disabled={index === 0}
             onPress={() => setIndex(index - 1)}
           />
-          <Text variant="label" color="white" aria-live="polite">
+          <Text variant="label" color="white" accessibilityLiveRegion="polite">
             {t('photos.position', {
               position: index + 1,
               total: photoIds.length,
@@ -120,7 +116,7 @@ export function PhotoViewer({
           onCancel={() => setAsking(false)}
         />
       )}
-    </Modal>
+    </Overlay>
   );
 }
 
