@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Circle, Path} from 'react-native-svg';
 import {radius, space} from '../../stylesheets/tokens';
@@ -44,9 +44,7 @@ export function Seascape({title, body, children}: Props): ReactElement {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.frame, {paddingTop: insets.top}]}>
+    <View style={[styles.frame, {paddingTop: insets.top}]}>
       <View style={styles.picture}>
         <View style={styles.sky}>
           <Mark size={76} />
@@ -72,7 +70,7 @@ export function Seascape({title, body, children}: Props): ReactElement {
         <Text color="quiet">{body}</Text>
         {children}
       </ScrollView>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
