@@ -1,4 +1,5 @@
 import type {ReactElement, Ref} from 'react';
+import {useTranslation} from 'react-i18next';
 import {TextInput, type TextInputProps} from 'react-native';
 import {fonts, space, TOUCH_SIZE, typeScale} from '../../../stylesheets/tokens';
 import {themedStyles, useTheme} from '../../../stylesheets/use-theme';
@@ -11,11 +12,16 @@ export interface BareInputProps extends TextInputProps {
 export function BareInput({style, ...rest}: BareInputProps): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
+  const {t} = useTranslation();
   return (
     <TextInput
       maxFontSizeMultiplier={2}
       placeholderTextColor={theme.quiet}
       cursorColor={theme.action}
+      // React Native adds this key above iOS's number pads, and words it in English.
+      inputAccessoryViewButtonLabel={t(
+        rest.enterKeyHint === 'next' ? 'actions.next' : 'actions.done',
+      )}
       style={[styles.input, style]}
       {...rest}
     />
