@@ -7,11 +7,14 @@ import {Row} from '../generic/Layout';
 import {Text} from '../generic/Text';
 
 export function Thinking(): ReactElement {
+  const styles = useStyles();
   const {t} = useTranslation();
   return (
-    <Row role="status" aria-live="polite" style={useStyles().bubble}>
+    <Row role="status" aria-live="polite" style={styles.bubble}>
       <ActivityIndicator aria-hidden color={useTheme().action} />
-      <Text color="quiet">{t('assistant.thinking')}</Text>
+      <Text color="quiet" style={styles.words}>
+        {t('assistant.thinking')}
+      </Text>
     </Row>
   );
 }
@@ -25,4 +28,5 @@ const useStyles = themedStyles(theme => ({
     borderTopLeftRadius: radius.small,
     backgroundColor: theme.panel,
   },
+  words: {flexShrink: 1},
 }));

@@ -1,15 +1,13 @@
 import dayjs from 'dayjs';
 import type {ReactElement} from 'react';
-import DateTimePicker from 'react-native-ui-datepicker';
+import DateTimePicker, {
+  type CalendarComponents,
+} from 'react-native-ui-datepicker';
 import {type CalendarDate, localDateAt} from '../../../models/calendar';
-import {
-  fonts,
-  radius,
-  TOUCH_SIZE,
-  typeScale,
-} from '../../../stylesheets/tokens';
+import {radius, TOUCH_SIZE} from '../../../stylesheets/tokens';
 import {themedStyles} from '../../../stylesheets/use-theme';
 import {useFormat} from '../hooks/use-format';
+import {Text} from '../Text';
 
 export interface DateChoice {
   value: CalendarDate | null;
@@ -23,6 +21,24 @@ interface Props extends DateChoice {
   month: CalendarDate;
 }
 
+/** The picker's own labels outgrow their cells in iOS's largest text. */
+function labels(marksSelection: boolean): CalendarComponents {
+  return {
+    Weekday: ({name}) => (
+      <Text variant="caption" color="quiet">
+        {name.min}
+      </Text>
+    ),
+    Day: ({text, isSelected}) => (
+      <Text
+        weight="semibold"
+        color={marksSelection && isSelected ? 'onAction' : 'text'}>
+        {text}
+      </Text>
+    ),
+  };
+}
+
 export function MonthGrid({
   month,
   value,
@@ -30,7 +46,7 @@ export function MonthGrid({
   max,
   onPick,
 }: Props): ReactElement {
-  const {selected, selected_label, ...unselected} = useStyles();
+  const {selected, ...unselected} = useStyles();
   const {language} = useFormat();
   const dateOf = (picked: dayjs.ConfigType): CalendarDate =>
     localDateAt(dayjs(picked).valueOf());
@@ -42,9 +58,8 @@ export function MonthGrid({
       hideHeader
       mode="single"
       date={isMonthOfValue ? value : month}
-      styles={
-        isMonthOfValue ? {...unselected, selected, selected_label} : unselected
-      }
+      styles={isMonthOfValue ? {...unselected, selected} : unselected}
+      components={labels(isMonthOfValue)}
       disabledDates={day =>
         Boolean((min && dateOf(day) < min) || (max && dateOf(day) > max))
       }
@@ -57,15 +72,8 @@ export function MonthGrid({
 }
 
 const useStyles = themedStyles(theme => ({
-  weekday_label: {...typeScale.caption, color: theme.quiet},
   day: {borderRadius: radius.control},
-  day_label: {
-    fontFamily: fonts.semibold,
-    fontSize: typeScale.body.fontSize,
-    color: theme.text,
-  },
   today: {borderWidth: 1, borderColor: theme.action},
   selected: {backgroundColor: theme.action},
-  selected_label: {color: theme.onAction},
   disabled: {opacity: 0.3},
 }));
