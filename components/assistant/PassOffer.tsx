@@ -36,7 +36,10 @@ export function PassOffer({access, shop}: Props): ReactElement {
       <DeepPanel>
         <Row gap="lg">
           <Column fill gap="xs">
-            <Text variant="heading" color="white" aria-live="polite">
+            <Text
+              variant="heading"
+              color="white"
+              accessibilityLiveRegion="polite">
               {headlineOf(access, format)}
             </Text>
             <Text variant="secondary" color="white">

@@ -62,7 +62,7 @@ export function YearStrip({destination, month, onChange}: Props): ReactElement {
         <Text
           variant="label"
           align="center"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           color={isGood ? 'text' : 'amber'}>
           {joinFacts(
             format.date(dateInMonth(month), 'month'),

@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {type Tone, TONES} from '../../stylesheets/themes';
 import {radius, space} from '../../stylesheets/tokens';
 import {useTheme} from '../../stylesheets/use-theme';
+import {useAnnouncement} from './hooks/use-announcement';
 import {type Glyph, Icon} from './Icon';
 import {Row} from './Layout';
 import {Text} from './Text';
@@ -15,6 +16,8 @@ interface Props {
   tone: Tone;
   icon?: Glyph;
   onPress?: () => void;
+  /** Reads it out as it appears. An error always is. */
+  isAnnounced?: boolean;
 }
 
 export function Banner({
@@ -22,13 +25,16 @@ export function Banner({
   tone,
   icon = TONE_ICONS[tone],
   onPress,
+  isAnnounced,
 }: Props): ReactElement {
   const theme = useTheme();
   const {ink, ground} = TONES[tone];
+  const isError = tone === 'red' && !onPress;
+  useAnnouncement(isError || isAnnounced ? message : null);
   const banner = (
     <Row
       gap="md"
-      role={tone === 'red' && !onPress ? 'alert' : undefined}
+      role={isError ? 'alert' : undefined}
       style={[styles.banner, {backgroundColor: theme[ground]}]}>
       <Icon glyph={icon} color={ink} />
       <Text variant="label" color={ink} style={styles.message}>

@@ -32,7 +32,11 @@ export function PagerBar({
         onPress={() => onIndexChange(index - 1)}
       />
       <Column fill>
-        <Text variant="label" color="quiet" align="center" aria-live="polite">
+        <Text
+          variant="label"
+          color="quiet"
+          align="center"
+          accessibilityLiveRegion="polite">
           {label}
         </Text>
       </Column>

@@ -45,7 +45,8 @@ export function Spinner(): ReactElement {
   const {t} = useTranslation();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessible
+      accessibilityLabel={t('common.loading')}
       color={useTheme().action}
       style={styles.spinner}
     />

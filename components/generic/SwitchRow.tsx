@@ -16,7 +16,7 @@ export function SwitchRow({value, onChange, ...row}: Props): ReactElement {
       {...row}
       trailing={
         <Switch
-          aria-label={row.title}
+          accessibilityLabel={row.title}
           value={value}
           onValueChange={onChange}
           hitSlop={space.md}

@@ -6,7 +6,7 @@ import {
   useEffect,
   useState,
 } from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {PAGE_MARGIN, radius, space} from '../../stylesheets/tokens';
 import {themedStyles} from '../../stylesheets/use-theme';
@@ -35,7 +35,6 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
     if (!toast) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), SHOWN_MS[toast.tone]);
     return () => clearTimeout(timer);
   }, [toast]);
@@ -45,7 +44,7 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
       {children}
       {toast && (
         <View style={[styles.toast, {top: insets.top + space.xs}]}>
-          <Banner {...toast} />
+          <Banner isAnnounced {...toast} />
         </View>
       )}
     </ToastContext>

@@ -24,7 +24,7 @@ export function SelectionBar({
     <Column>
       <Row>
         <Column fill>
-          <Text variant="heading" aria-live="polite">
+          <Text variant="heading" accessibilityLiveRegion="polite">
             {t('log.selected', {count})}
           </Text>
         </Column>

@@ -30,7 +30,7 @@ export function TotalsLine({group, search}: Props): ReactElement | null {
     return null;
   }
   return (
-    <Text variant="secondary" color="quiet" aria-live="polite">
+    <Text variant="secondary" color="quiet" accessibilityLiveRegion="polite">
       {joinFacts(
         t('dive.count', {count: totals.diveCount}),
         format.totalTime(totals.bottomTimeMin),

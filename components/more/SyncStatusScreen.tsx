@@ -31,7 +31,7 @@ export function SyncStatusScreen(): ReactElement {
       <Row gap="lg">
         <IconTile icon={icon} tone={tone} size={64} />
         <Column fill>
-          <Text variant="heading" aria-live="polite">
+          <Text variant="heading" accessibilityLiveRegion="polite">
             {headline}
           </Text>
           <Text variant="secondary" color="quiet">

@@ -40,7 +40,10 @@ export function ReviewList({
     <>
       <View style={styles.top}>
         <PageTitle title={t('transfer.review.title')}>
-          <Text variant="secondary" color="quiet" aria-live="polite">
+          <Text
+            variant="secondary"
+            color="quiet"
+            accessibilityLiveRegion="polite">
             {t('transfer.review.progress', {
               accepted: rows.filter(row => row.decision === 'accepted').length,
               total: rows.length,

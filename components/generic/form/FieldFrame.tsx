@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactElement, ReactNode} from 'react';
 import {radius, space, TOUCH_SIZE} from '../../../stylesheets/tokens';
 import {themedStyles} from '../../../stylesheets/use-theme';
+import {useAnnouncement} from '../hooks/use-announcement';
 import {Icon} from '../Icon';
 import {Column, Row} from '../Layout';
 import {Text} from '../Text';
@@ -36,8 +37,9 @@ export function FieldFrame({
 }
 
 export function FieldError({message}: {message: string}): ReactElement {
+  useAnnouncement(message);
   return (
-    <Row gap="xs" role="alert" aria-live="polite">
+    <Row gap="xs" role="alert">
       <Icon glyph={CircleAlert} color="red" size={16} />
       <Column fill>
         <Text variant="secondary" color="red">
