@@ -1,7 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
-import {version} from '../../package.json';
+import {version} from '../../app.json';
 import {PAGE_MARGIN} from '../../stylesheets/tokens';
 import {Banner} from '../generic/Banner';
 import {DeepPanel} from '../generic/DeepPanel';

@@ -2,9 +2,8 @@ import {existsSync, readFileSync} from 'node:fs';
 import {basename, dirname, join} from 'node:path';
 import {PBXFileReference, XcodeProject} from '@bacons/xcode';
 import fontkit from '@pdf-lib/fontkit';
-import {name as appName} from '../../../app.json';
+import {name as appName, version} from '../../../app.json';
 import {LANGUAGES} from '../../../models/language';
-import {version} from '../../../package.json';
 import {assertNone, captures, pathsUnder, readText, readXml} from './tools';
 
 const APP = 'ios/Leadline';
