@@ -11,6 +11,8 @@ interface Props<Key> {
   keys: readonly Key[];
   index: number;
   onIndexChange: (index: number) => void;
+  /** Ignores swipes, for a page that needs them itself. */
+  isLocked?: boolean;
   renderPage: (key: Key) => ReactElement;
 }
 
@@ -19,6 +21,7 @@ export function Pager<Key extends string>({
   keys,
   index,
   onIndexChange,
+  isLocked,
   renderPage,
 }: Props<Key>): ReactElement {
   const [size, setSize] = useState<{width: number; height: number}>();
@@ -55,6 +58,7 @@ export function Pager<Key extends string>({
           ref={swiper}
           index={index}
           data={[...keys]}
+          disableGesture={isLocked}
           windowSize={3}
           tabIndex={0}
           keyExtractor={key => key}

@@ -63,6 +63,56 @@ test('several photos are added at once, paged through and removed', async ({
   await expect(button('Photo 1 of 1')).toBeVisible();
 });
 
+test('a photo zooms on a pinch or a double tap, and a drag then moves it instead of the page', async ({
+  phone,
+  page,
+}) => {
+  const {press} = logbookOn(page);
+  await openDive(phone);
+  await addPhotos(phone, [await samplePhoto(), await samplePhoto()]);
+  await press('Photo 1 of 2');
+  const viewer = page.getByRole('dialog');
+  const photo = viewer.locator('img').first();
+  await photo.waitFor();
+  const {width, height} = page.viewportSize();
+  const box = () => photo.boundingBox();
+  const scale = async () => (await box()).width / width;
+  const touch = await page.context().newCDPSession(page);
+
+  /** Each finger goes from one x to another, halfway down the screen. */
+  async function slide(...fingers: Array<[number, number]>) {
+    for (let step = 0; step <= 10; step++) {
+      await touch.send('Input.dispatchTouchEvent', {
+        type: step === 0 ? 'touchStart' : 'touchMove',
+        touchPoints: fingers.map(([from, to], id) => ({
+          id,
+          x: from + ((to - from) * step) / 10,
+          y: height / 2,
+        })),
+      });
+    }
+    await touch.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+    });
+  }
+
+  await page.mouse.dblclick(width / 2, height / 2);
+  await expect.poll(scale).toBeCloseTo(2.5);
+  await slide([width - 10, 10]);
+  await expect.poll(async () => (await box()).x).toBeCloseTo(-1.5 * width, 0);
+  await expect(viewer).toContainText('Photo 1 of 2');
+  await page.mouse.dblclick(width / 2, height / 2);
+  await expect.poll(scale).toBeCloseTo(1);
+
+  await slide([160, 40], [220, 340]);
+  await expect.poll(scale).toBeGreaterThan(2);
+  await press('Next');
+  await expect.poll(scale).toBeCloseTo(1);
+  await slide([10, width - 10]);
+  await expect(viewer).toContainText('Photo 1 of 2');
+});
+
 test('a failed upload shows the retry icon until it gets through', async ({
   phone,
   page,

@@ -9,14 +9,12 @@ import {Spinner} from '../Progress';
 
 interface Props {
   photoId: string;
-  resizeMode?: 'cover' | 'contain';
+  /** Uncropped, and with every pixel for zooming in. */
+  isWhole?: boolean;
 }
 
 /** Fills its parent, and downloads the photo if this phone does not have it yet. */
-export function PhotoImage({
-  photoId,
-  resizeMode = 'cover',
-}: Props): ReactElement {
+export function PhotoImage({photoId, isWhole}: Props): ReactElement {
   const {t} = useTranslation();
   // A photo that could not be had is asked for again after each sync.
   const lastSyncedAt = useAppSelector(state => state.sync.lastSyncedAt);
@@ -44,8 +42,8 @@ export function PhotoImage({
   return (
     <Image
       source={{uri: photo.uri}}
-      resizeMode={resizeMode}
-      resizeMethod="resize"
+      resizeMode={isWhole ? 'contain' : 'cover'}
+      resizeMethod={isWhole ? 'scale' : 'resize'}
       style={styles.image}
     />
   );

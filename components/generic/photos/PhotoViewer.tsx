@@ -2,9 +2,10 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
-import {type ReactElement, type ReactNode, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StatusBar, View} from 'react-native';
+import {StatusBar} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {space} from '../../../stylesheets/tokens';
 import {themedStyles} from '../../../stylesheets/use-theme';
@@ -14,15 +15,13 @@ import {Row} from '../Layout';
 import {Overlay} from '../Overlay';
 import {Pager} from '../Pager';
 import {Text} from '../Text';
-import {PhotoImage} from './PhotoImage';
+import {ZoomablePhoto} from './ZoomablePhoto';
 
 interface Props {
   photoIds: readonly string[];
   initialIndex: number;
   onRemove?: (photoId: string) => void;
   onClose: () => void;
-  /** A caption under the photos, written in `white` and `mist`. */
-  children?: ReactNode;
 }
 
 export function PhotoViewer({
@@ -30,7 +29,6 @@ export function PhotoViewer({
   initialIndex,
   onRemove,
   onClose,
-  children,
 }: Props): ReactElement {
   const styles = useStyles();
   const {t} = useTranslation();
@@ -40,6 +38,10 @@ export function PhotoViewer({
   const lastIndex = photoIds.length - 1;
   const index = Math.min(wantedIndex, lastIndex);
   const shownId = photoIds[index];
+  const [zoomedId, setZoomedId] = useState<string | null>(null);
+  if (zoomedId !== null && zoomedId !== shownId) {
+    setZoomedId(null);
+  }
 
   function remove(photoId: string): void {
     setAsking(false);
@@ -49,7 +51,8 @@ export function PhotoViewer({
   return (
     <Overlay label={t('photos.title')} onClose={onClose}>
       <StatusBar barStyle="light-content" />
-      <View
+      {/* On Android an overlay is a window of its own, outside the app's root. */}
+      <GestureHandlerRootView
         style={[
           styles.viewer,
           {paddingTop: insets.top, paddingBottom: insets.bottom},
@@ -74,11 +77,17 @@ export function PhotoViewer({
           keys={photoIds}
           index={index}
           onIndexChange={setIndex}
+          isLocked={zoomedId !== null}
           renderPage={photoId => (
-            <PhotoImage photoId={photoId} resizeMode="contain" />
+            <ZoomablePhoto
+              photoId={photoId}
+              isZoomed={photoId === zoomedId}
+              onZoomedChange={isZoomed =>
+                setZoomedId(isZoomed ? photoId : null)
+              }
+            />
           )}
         />
-        {children}
         <Row style={styles.bar}>
           <IconButton
             icon={ChevronLeft}
@@ -101,7 +110,7 @@ export function PhotoViewer({
             onPress={() => setIndex(index + 1)}
           />
         </Row>
-      </View>
+      </GestureHandlerRootView>
       {isAsking && shownId !== undefined && (
         <Dialog
           title={t('photos.removeTitle')}
