@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Advice} from '../../models/advice';
 import type {CalculatorInputs} from '../../models/advice/calculator';
+import {distinctPersonalLead} from '../../models/advice/lead';
 import {joinFacts} from '../../translation/formatter';
 import {DeepFigure} from '../generic/DeepFigure';
 import {useFormat} from '../generic/hooks/use-format';
@@ -32,7 +33,8 @@ function AddWeight(): ReactElement {
 function LeadFromLog({advice}: {advice: Advice}): ReactElement | null {
   const {t} = useTranslation();
   const format = useFormat();
-  const {loggedLeadKg, loggedDiveCount, personalLeadKg} = advice;
+  const {loggedLeadKg, loggedDiveCount} = advice;
+  const personalLeadKg = distinctPersonalLead(advice);
   if (loggedLeadKg === null && personalLeadKg === null) {
     return null;
   }

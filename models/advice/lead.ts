@@ -142,3 +142,14 @@ export function loggedLead(
     );
   return {loggedLeadKg: median(leads), loggedDiveCount: leads.length};
 }
+
+/** The figure from the log, when it says something that the other two do not. */
+export function distinctPersonalLead({
+  leadKg,
+  loggedLeadKg,
+  personalLeadKg,
+}: LeadAdvice & LoggedLead): number | null {
+  return personalLeadKg === leadKg || personalLeadKg === loggedLeadKg
+    ? null
+    : personalLeadKg;
+}

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {advise} from '../../../models/advice';
+import {distinctPersonalLead} from '../../../models/advice/lead';
 import {
   stepOfSuit,
   SUIT_OF_STEP,
@@ -114,3 +115,17 @@ describe('for any logbook', () => {
       }),
   );
 });
+
+test.each([
+  ['the formula', {leadKg: 5.5}, null],
+  ['the logged weight', {leadKg: 7}, null],
+  ['neither', {leadKg: 7, leadFeel: 'light'}, 8],
+])(
+  'the figure from the log is shown apart unless it equals another: %s',
+  (_, dive, shown) => {
+    const advice = advise({waterTempC: 24, bodyWeightKg: 80}, [
+      {...felt('ok', '5', 24), ...dive},
+    ]);
+    expect(distinctPersonalLead(advice)).toBe(shown);
+  },
+);
