@@ -1,18 +1,16 @@
 import {type ReactElement, useLayoutEffect} from 'react';
-import {useAppDispatch, useAppSelector} from '../store/hooks';
-import {startSession} from '../store/session-slice';
+import {useAppSelector} from '../store/hooks';
 import {i18n} from '../translation';
-import {Failure} from './generic/Failure';
 import {LiveQueries} from './generic/LiveQueries';
 import {Navigation} from './shell/Navigation';
 import {AccountChanged} from './signin/AccountChanged';
 import {FirstDownload} from './signin/FirstDownload';
 import {Launch} from './signin/Launch';
 import {SignIn} from './signin/SignIn';
+import {StartFailed} from './signin/StartFailed';
 
 /** The sign-in gate: no screen with a diver's data exists until they are through it. */
 export function Gate(): ReactElement {
-  const dispatch = useAppDispatch();
   const phase = useAppSelector(state => state.session.phase);
   const language = useAppSelector(state => state.settings.language);
 
@@ -24,7 +22,7 @@ export function Gate(): ReactElement {
     case 'starting':
       return <Launch />;
     case 'failed':
-      return <Failure onRetry={() => dispatch(startSession())} />;
+      return <StartFailed />;
     case 'signedOut':
       return <SignIn />;
     case 'accountChanged':

@@ -20,7 +20,7 @@ import {useSyncSummary} from './use-sync-summary';
 
 const LINKS = {
   Calculator: {icon: Calculator, title: 'log.calculator'},
-  Assistant: {icon: Compass, title: 'more.assistant'},
+  Assistant: {icon: Compass, title: 'assistant.title'},
   Signals: {icon: Hand, title: 'signals.title'},
   Import: {icon: FileUp, title: 'log.importCsv'},
   Export: {icon: FileDown, title: 'more.export'},

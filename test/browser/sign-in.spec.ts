@@ -67,3 +67,23 @@ test('a first download that stops can be tried again', async ({
   await press('Try again');
   await expect(row('Blue Corner')).toBeVisible();
 });
+
+test('a database that will not open is replaced by signing out and in', async ({
+  phone,
+  page,
+}) => {
+  const {press, row} = logbookOn(page);
+  await phone.seed([newDive({site: 'Blue Corner'})]);
+  await phone.signIn();
+  await phone.query('INSERT INTO migrations (version) VALUES (999)');
+  await page.reload();
+  await expect(page.getByText('won’t open')).toBeVisible();
+
+  await press('Sign out');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: 'Sign out'})
+    .click();
+  await phone.signIn();
+  await expect(row('Blue Corner')).toBeVisible();
+});

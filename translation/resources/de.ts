@@ -188,6 +188,10 @@ export const de: Translation = {
       failed: 'Der Download wurde unterbrochen. Prüfe deine Verbindung.',
       skip: 'Im Hintergrund weiterladen',
     },
+    startFailed:
+      'Das Logbuch auf diesem Handy lässt sich nicht öffnen. Gib Speicher frei und versuch es erneut. Hilft das nicht, melde dich ab und wieder an, um es aus deinem Konto zu laden.',
+    startAfresh:
+      'Das Logbuch wird von diesem Handy gelöscht. Nicht synchronisierte Änderungen gehen verloren.',
     changed: {
       title: 'Auf diesem Handy ist ein früheres Logbuch',
       body: 'Das zugehörige Konto wurde gelöscht oder ging verloren. Du kannst das Logbuch in dein neues Konto übernehmen oder löschen.',
@@ -1304,7 +1308,6 @@ export const de: Translation = {
 
   more: {
     tools: 'Werkzeuge',
-    assistant: 'Reiseassistent',
     settings: 'Einstellungen',
     units: 'Einheiten',
     unitSystems: {metric: 'Metrisch', imperial: 'Imperial'},

@@ -181,6 +181,10 @@ export const en = {
       failed: 'The download stopped. Check your connection.',
       skip: 'Finish in the background',
     },
+    startFailed:
+      'The logbook on this phone won’t open. Free some space and try again. If that doesn’t help, sign out and in to fetch it from your account.',
+    startAfresh:
+      'This clears the logbook on this phone. Changes that were not synced are lost.',
     changed: {
       title: 'This phone holds an earlier logbook',
       body: 'The account that it belonged to was deleted or lost. You can add it to your new account, or erase it.',
@@ -1280,7 +1284,6 @@ export const en = {
 
   more: {
     tools: 'Tools',
-    assistant: 'Travel assistant',
     settings: 'Settings',
     units: 'Units',
     unitSystems: {metric: 'Metric', imperial: 'Imperial'},

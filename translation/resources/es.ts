@@ -187,6 +187,10 @@ export const es: Translation = {
       failed: 'La descarga se ha detenido. Comprueba tu conexión.',
       skip: 'Terminar en segundo plano',
     },
+    startFailed:
+      'El diario de este móvil no se abre. Libera espacio y vuelve a intentarlo. Si no funciona, cierra sesión y entra de nuevo para descargarlo de tu cuenta.',
+    startAfresh:
+      'Se borrará el diario de este móvil. Los cambios sin sincronizar se perderán.',
     changed: {
       title: 'Este móvil guarda un diario anterior',
       body: 'La cuenta a la que pertenecía se eliminó o se perdió. Puedes añadirlo a tu nueva cuenta o borrarlo.',
@@ -1303,7 +1307,6 @@ export const es: Translation = {
 
   more: {
     tools: 'Herramientas',
-    assistant: 'Asistente de viajes',
     settings: 'Ajustes',
     units: 'Unidades',
     unitSystems: {metric: 'Métricas', imperial: 'Imperiales'},

@@ -188,6 +188,10 @@ export const fr: Translation = {
       failed: 'Le téléchargement s’est arrêté. Vérifiez votre connexion.',
       skip: 'Finir en arrière-plan',
     },
+    startFailed:
+      'Le carnet de ce téléphone ne s’ouvre pas. Libérez de l’espace et réessayez. Sinon, déconnectez-vous puis reconnectez-vous pour le récupérer depuis votre compte.',
+    startAfresh:
+      'Le carnet sera effacé de ce téléphone. Les modifications non synchronisées seront perdues.',
     changed: {
       title: 'Ce téléphone contient un ancien carnet',
       body: 'Son compte a été supprimé ou perdu. Vous pouvez ajouter ce carnet à votre nouveau compte, ou l’effacer.',
@@ -1304,7 +1308,6 @@ export const fr: Translation = {
 
   more: {
     tools: 'Outils',
-    assistant: 'Assistant de voyage',
     settings: 'Réglages',
     units: 'Unités',
     unitSystems: {metric: 'Métriques', imperial: 'Impériales'},

@@ -186,6 +186,10 @@ export const nl: Translation = {
       failed: 'Het downloaden is gestopt. Controleer je verbinding.',
       skip: 'Afmaken op de achtergrond',
     },
+    startFailed:
+      'Het logboek op deze telefoon gaat niet open. Maak ruimte vrij en probeer het opnieuw. Helpt dat niet, log dan uit en weer in om het uit je account op te halen.',
+    startAfresh:
+      'Dit wist het logboek op deze telefoon. Niet-gesynchroniseerde wijzigingen gaan verloren.',
     changed: {
       title: 'Op deze telefoon staat een eerder logboek',
       body: 'Het account waar het bij hoorde, is verwijderd of verloren gegaan. Je kunt het logboek aan je nieuwe account toevoegen of het wissen.',
@@ -1300,7 +1304,6 @@ export const nl: Translation = {
 
   more: {
     tools: 'Hulpmiddelen',
-    assistant: 'Reisassistent',
     settings: 'Instellingen',
     units: 'Eenheden',
     unitSystems: {metric: 'Metrisch', imperial: 'Imperiaal'},

@@ -188,6 +188,10 @@ export const pl: Translation = {
       failed: 'Pobieranie przerwane. Sprawdź połączenie.',
       skip: 'Dokończ w tle',
     },
+    startFailed:
+      'Nie można otworzyć logbooka w tym telefonie. Zwolnij miejsce i spróbuj ponownie. Jeśli to nie pomoże, wyloguj się i zaloguj, aby pobrać go z konta.',
+    startAfresh:
+      'Logbook zostanie usunięty z tego telefonu. Niezsynchronizowane zmiany przepadną.',
     changed: {
       title: 'W tym telefonie jest wcześniejszy logbook',
       body: 'Konto, do którego należał, zostało usunięte lub utracone. Możesz dodać go do nowego konta albo wymazać.',
@@ -1364,7 +1368,6 @@ export const pl: Translation = {
 
   more: {
     tools: 'Narzędzia',
-    assistant: 'Asystent podróży',
     settings: 'Ustawienia',
     units: 'Jednostki',
     unitSystems: {metric: 'Metryczne', imperial: 'Imperialne'},
