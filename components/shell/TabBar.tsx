@@ -62,7 +62,9 @@ const useStyles = themedStyles(theme => ({
   bar: {flexDirection: 'row', backgroundColor: theme.bar},
   // Reversed, so that the name is read out before the badge.
   tab: {
-    flex: 1,
+    // A name that is wider than its pill takes room from the other tabs.
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'column-reverse',
     alignItems: 'center',
     gap: 2,
