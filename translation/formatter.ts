@@ -41,6 +41,8 @@ const DATE_STYLES = {
 type DateStyle = keyof typeof DATE_STYLES;
 
 const NO_BREAK_SPACE = '\u00a0';
+/** Russian's optional "year" after a date, for which a half-width field has no room. */
+const YEAR_SUFFIX = /\sг\.$/;
 
 /** "18:10 · with Marta", leaving out what is not there. */
 export function joinFacts(
@@ -134,7 +136,9 @@ export class Formatter {
         timeZone: 'UTC',
       });
     this.dates.set(style, format);
-    return format.format(new Date(`${date}T12:00:00Z`));
+    return format
+      .format(new Date(`${date}T12:00:00Z`))
+      .replace(YEAR_SUFFIX, '');
   }
 
   dateRange(start: CalendarDate, end: CalendarDate): string {
