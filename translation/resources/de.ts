@@ -77,7 +77,7 @@ export const de: Translation = {
     psi: 'psi',
     cm: 'cm',
     inch: 'in',
-    litre: 'l',
+    litre: 'L',
     mm: 'mm',
     min: 'min',
     hour: 'h',
@@ -124,7 +124,7 @@ export const de: Translation = {
       semidry: 'Halbtrocken {{thickness}}',
       drysuit: 'Trocki {{thickness}}',
     },
-    semidryOrDrysuit: 'Halbtrocken 7 mm oder Trocki',
+    semidryOrDrysuit: 'Halbtrocken 7\u00a0mm oder Trocki',
     waterTypes: {salt: 'Salz', fresh: 'Süß'},
     waters: {salt: 'Salzwasser', fresh: 'Süßwasser'},
     tankMaterials: {aluminium: 'Alu', steel: 'Stahl'},
@@ -175,7 +175,7 @@ export const de: Translation = {
     problems: {
       unreachable:
         'Zum Anmelden brauchst du Internet. Prüfe die Verbindung und versuche es erneut.',
-      wrong_code: 'Der Code stimmt nicht. Schau in die neueste E-Mail.',
+      wrong_code: 'Der Code stimmt nicht. Nimm den aus der neuesten E-Mail.',
       expired_code: 'Der Code gilt nicht mehr. Fordere einen neuen an.',
       rate_limited: 'Zu viele Versuche. Warte etwas und versuche es erneut.',
       mail_failed:
@@ -234,10 +234,11 @@ export const de: Translation = {
     deleteSeveralTitle_other: '{{count, number}} Tauchgänge löschen?',
     deleteSeveralBody:
       'Die Fotos werden mitgelöscht und spätere Tauchgänge neu nummeriert.',
-    leadFelt: {light: 'zu wenig', right: 'passend', heavy: 'zu viel'},
+    // Under "6 kg", a bare "zu viel" would read as 6 kg too much.
+    leadFelt: {light: '(zu wenig)', right: '(passend)', heavy: '(zu viel)'},
     previousDive: 'Voriger Tauchgang',
     nextDive: 'Nächster Tauchgang',
-    browse: 'Stöbern',
+    browse: 'Übersicht',
     groupings: {
       year: 'Jahre',
       location: 'Orte',
@@ -259,7 +260,7 @@ export const de: Translation = {
       priorDives_one: 'Davon {{count, number}} Tauchgang vor diesem Logbuch',
       priorDives_other: 'Davon {{count, number}} Tauchgänge vor diesem Logbuch',
       averageDive: 'Im Schnitt',
-      lastDive: 'Letzter Tauchgang',
+      lastDive: 'Zuletzt',
       records: 'Rekorde',
       beforeLogbook: 'Vor diesem Logbuch',
       kinds: {
@@ -329,8 +330,8 @@ export const de: Translation = {
     standardIs: 'Üblich: {{suit}}',
     startingLead: 'Blei zum Start',
     addWeight: 'Gewicht im Profil eintragen',
-    loggedWeight_one: 'Dein Blei ({{count, number}} Tauchgang)',
-    loggedWeight_other: 'Dein Blei ({{count, number}} Tauchgänge)',
+    loggedWeight_one: 'Geloggtes Blei ({{count, number}} Tauchgang)',
+    loggedWeight_other: 'Geloggtes Blei ({{count, number}} Tauchgänge)',
     needsTemperature: 'Gib für eine Empfehlung die Wassertemperatur ein.',
     needsWeight: 'Nötig fürs Blei',
     why: {
@@ -356,7 +357,7 @@ export const de: Translation = {
     colder: 'Ein Grad kälter',
     warmer: 'Ein Grad wärmer',
     suitWorn: 'Dein Anzug',
-    suggestedSuit: 'Wie empfohlen',
+    suggestedSuit: 'Empfohlen',
     suitKinds: {
       '0': 'Ohne Anzug oder mit Rashguard',
       '3': 'Shorty oder Overall',
@@ -410,12 +411,12 @@ export const de: Translation = {
     check: {
       title: 'Bleicheck',
       surface:
-        'Entleere an der Oberfläche dein Jacket und halte einen normalen Atemzug. Das Wasser sollte auf Augenhöhe stehen.',
+        'Entleere an der Oberfläche dein Jacket und halte nach normalem Einatmen die Luft an. Das Wasser sollte auf Augenhöhe stehen.',
       adjust:
         'Atme aus. Sinkst du nicht, nimm mehr Blei. Bist du schon vorher gesunken, nimm weniger.',
       end: 'Du veratmest etwa {{gas}} Gas. Prüfe deshalb am Ende noch einmal: Auf {{depth}}, mit etwa {{pressure}} und leerem Jacket, solltest du schweben.',
     },
-    logWithKit: 'Mit dieser Ausrüstung loggen',
+    logWithKit: 'Tauchgang damit loggen',
     use: 'Empfehlung nutzen: {{kit}}',
   },
 
@@ -431,7 +432,7 @@ export const de: Translation = {
       ahead_one: 'In {{count}} Tag',
       ahead_other: 'In {{count}} Tagen',
       underWay: 'Tag {{day}} von {{dayCount}}',
-      past: 'Frühere Reise',
+      past: 'Beendet',
     },
     divesTo_one: '{{count}} Tauchgang bis {{depth}}',
     divesTo_other: '{{count}} Tauchgänge bis {{depth}}',
@@ -445,8 +446,8 @@ export const de: Translation = {
       ofPlanned_other: '{{logged}} von {{count}} Tauchgängen',
       time: 'Unter Wasser',
       deepest: 'Max. Tiefe',
-      logToday: 'Heute loggen',
-      logDay: 'Tag loggen',
+      logToday: 'Heutige Tauchgänge loggen',
+      logDay: 'Tauchtag loggen',
       dives: 'Tauchgänge',
     },
     form: {
@@ -456,7 +457,7 @@ export const de: Translation = {
       startDate: 'Erster Tag',
       endDate: 'Letzter Tag',
       shopName: 'Tauchbasis',
-      plannedDives: 'Geplante Tauchgänge',
+      plannedDives: 'Tauchgänge',
       plannedMaxDepthM: 'Max. Tiefe',
       waterTempHint: 'Für die Empfehlung zu Anzug und Blei.',
     },
@@ -791,7 +792,7 @@ export const de: Translation = {
     },
     terms: {
       inForce: 'Bis {{to}}',
-      expired: 'Endete am {{to}}',
+      expired: 'Bis {{to}}',
       notStarted: 'Ab {{from}}',
     },
     banner: {
@@ -937,7 +938,7 @@ export const de: Translation = {
       acceptEdit: 'Tauchgang bestätigen',
     },
     problems: {
-      missing: '{{field}}: fehlt.',
+      missing: '{{field}}: Angabe fehlt.',
       unreadable: '{{field}}: „{{cell}}“ ist nicht lesbar.',
       outOfRange: '{{field}}: „{{cell}}“ liegt außerhalb der Grenzen.',
       inFuture: '{{field}}: „{{cell}}“ liegt in der Zukunft.',
@@ -1130,7 +1131,7 @@ export const de: Translation = {
       'brother-islands': 'Brother Islands',
       cenotes: 'Cenoten von Yucatán',
       chuuk: 'Chuuk-Lagune',
-      'cocos-island': 'Kokos-Insel',
+      'cocos-island': 'Kokosinsel',
       cozumel: 'Cozumel',
       dahab: 'Dahab',
       fakarava: 'Fakarava',
@@ -1182,7 +1183,8 @@ export const de: Translation = {
       ok: {
         name: 'OK',
         how: 'Forme mit Daumen und Zeigefinger einen Ring. Die anderen drei Finger zeigen nach oben.',
-        meaning: 'Zugleich „Alles OK?“ und „Alles OK“. Antworte immer darauf.',
+        meaning:
+          'Heißt „Alles OK?“ und „Bei mir ist alles OK“. Antworte immer darauf.',
       },
       okSurface: {
         name: 'OK an der Oberfläche',
@@ -1263,7 +1265,7 @@ export const de: Translation = {
         meaning: 'Ich friere und muss den Tauchgang vielleicht beenden.',
       },
       helpSurface: {
-        name: 'Notruf an der Oberfläche',
+        name: 'Notsignal an der Oberfläche',
         how: 'Schwenke einen Arm in weitem Bogen über dem Kopf.',
         meaning: 'Notfall: Holt mich. Winke so nie zum Gruß.',
       },

@@ -76,7 +76,7 @@ export const pl: Translation = {
     psi: 'psi',
     cm: 'cm',
     inch: 'in',
-    litre: 'l',
+    litre: 'L',
     mm: 'mm',
     min: 'min',
     hour: 'h',
@@ -114,18 +114,18 @@ export const pl: Translation = {
     },
     suitTypes: {
       none: 'Bez pianki',
-      shorty: 'Krótka pianka',
-      full: 'Długa pianka',
+      shorty: 'Krótki',
+      full: 'Długi',
       semidry: 'Półsuchy',
       drysuit: 'Suchy',
     },
     suitsWithThickness: {
-      shorty: 'krótka pianka {{thickness}}',
-      full: 'długa pianka {{thickness}}',
-      semidry: 'półsuchy {{thickness}}',
-      drysuit: 'suchy {{thickness}}',
+      shorty: '{{thickness}}, krótki',
+      full: '{{thickness}}, długi',
+      semidry: '{{thickness}}, półsuchy',
+      drysuit: '{{thickness}}, suchy',
     },
-    semidryOrDrysuit: 'Półsuchy 7 mm lub suchy',
+    semidryOrDrysuit: 'Półsuchy 7\u00a0mm lub suchy',
     waterTypes: {salt: 'Słona', fresh: 'Słodka'},
     waters: {salt: 'słona woda', fresh: 'słodka woda'},
     tankMaterials: {aluminium: 'Aluminium', steel: 'Stal'},
@@ -237,7 +237,8 @@ export const pl: Translation = {
     deleteSeveralTitle_other: 'Usunąć {{count, number}} nurkowania?',
     deleteSeveralBody:
       'Zdjęcia też znikną, a późniejsze nurkowania dostaną nowe numery.',
-    leadFelt: {light: 'za mało', right: 'w sam raz', heavy: 'za dużo'},
+    // Under "6 kg", a bare "za dużo" would read as 6 kg too much.
+    leadFelt: {light: '(za mało)', right: '(w sam raz)', heavy: '(za dużo)'},
     previousDive: 'Poprzednie nurkowanie',
     nextDive: 'Następne nurkowanie',
     browse: 'Przeglądaj',
@@ -264,7 +265,7 @@ export const pl: Translation = {
       priorDives_other:
         'W tym {{count, number}} nurkowania sprzed tego logbooka',
       averageDive: 'Średnio',
-      lastDive: 'Ostatnie nurkowanie',
+      lastDive: 'Ostatnio',
       records: 'Rekordy',
       beforeLogbook: 'Sprzed tego logbooka',
       kinds: {
@@ -471,8 +472,8 @@ export const pl: Translation = {
       ofPlanned_other: '{{logged}} z {{count}} nurkowania',
       time: 'Pod wodą',
       deepest: 'Najgłębiej',
-      logToday: 'Dodaj dzisiejsze',
-      logDay: 'Dodaj dzień',
+      logToday: 'Zapisz dzisiejszy dzień',
+      logDay: 'Dodaj dzień nurkowy',
       dives: 'Nurkowania',
     },
     form: {
@@ -749,7 +750,7 @@ export const pl: Translation = {
     dueToday: 'Termin mija dzisiaj',
     dueSince: 'Termin minął {{date}}',
     noDivesLeft: 'Limit nurkowań wyczerpany',
-    loggedSince: 'Zapisane od {{date}}',
+    loggedSince: 'od {{date}}',
     meters: {
       time: 'Wykorzystany czas między serwisami',
       dives: 'Wykorzystane nurkowania między serwisami',
@@ -869,7 +870,7 @@ export const pl: Translation = {
     counter: {
       open: 'Pokaż w bazie',
       position: 'Karta {{position}} z {{total}}',
-      lastDive: 'Ostatnie {{date}}',
+      lastDive: 'ostatnie {{date}}',
     },
     reminders: {
       channel: 'Przypomnienia o ubezpieczeniu',
@@ -1116,8 +1117,8 @@ export const pl: Translation = {
       water: 'Woda',
       suit: 'Skafander',
       depths: 'Głębokości',
-      inSeason: 'W sezonie',
-      offSeason: 'Poza sezonem',
+      inSeason: 'w sezonie',
+      offSeason: 'poza sezonem',
       earlierMonth: 'Poprzedni miesiąc',
       laterMonth: 'Następny miesiąc',
       plan: 'Zaplanuj ten wyjazd',

@@ -43,7 +43,7 @@ export const ru: Translation = {
     discardBody: 'То, что вы здесь ввели, ещё не сохранено.',
     discard: 'Не сохранять',
     finishLater: 'Закончить позже',
-    keepEditing: 'Продолжить',
+    keepEditing: 'Продолжить ввод',
   },
   tabs: {
     log: 'Логбук',
@@ -105,8 +105,8 @@ export const ru: Translation = {
       tankMaterial: 'Баллон',
       tankLitres: 'Объём баллона',
       gas: 'Газ',
-      startPressureBar: 'Давление до',
-      endPressureBar: 'Давление после',
+      startPressureBar: 'Давл. до',
+      endPressureBar: 'Давл. после',
       buddy: 'Бадди',
       comfort: 'Как вам было в воде?',
       notes: 'Заметки',
@@ -120,12 +120,12 @@ export const ru: Translation = {
       drysuit: 'Сухой',
     },
     suitsWithThickness: {
-      shorty: 'шорти {{thickness}}',
-      full: 'длинный {{thickness}}',
-      semidry: 'полусухой {{thickness}}',
-      drysuit: 'сухой {{thickness}}',
+      shorty: '{{thickness}}, шорти',
+      full: '{{thickness}}, длинный',
+      semidry: '{{thickness}}, полусухой',
+      drysuit: '{{thickness}}, сухой',
     },
-    semidryOrDrysuit: 'Полусухой 7 мм или сухой',
+    semidryOrDrysuit: 'Полусухой 7\u00a0мм или сухой',
     waterTypes: {salt: 'Солёная', fresh: 'Пресная'},
     waters: {salt: 'солёная вода', fresh: 'пресная вода'},
     tankMaterials: {aluminium: 'Алюминий', steel: 'Сталь'},
@@ -169,7 +169,7 @@ export const ru: Translation = {
     code: 'Код',
     shortCode: 'Введите все 8 цифр.',
     submit: 'Войти',
-    resend: 'Отправить новый код',
+    resend: 'Новый код',
     resent: 'Новый код уже в пути.',
     changeEmail: 'Изменить адрес',
     problems: {
@@ -261,8 +261,8 @@ export const ru: Translation = {
       priorDives_few: 'Включая {{count, number}} дайва до этого логбука',
       priorDives_many: 'Включая {{count, number}} дайвов до этого логбука',
       priorDives_other: 'Включая {{count, number}} дайва до этого логбука',
-      averageDive: 'Средний дайв',
-      lastDive: 'Последний дайв',
+      averageDive: 'В среднем',
+      lastDive: 'Последний',
       records: 'Рекорды',
       beforeLogbook: 'До этого логбука',
       kinds: {
@@ -423,7 +423,7 @@ export const ru: Translation = {
     personalHint_other:
       '{{lead}} по логбуку — это ваш груз в {{count}} недавних дайвах с поправкой на этот костюм, баллон и воду.',
     startingPoint:
-      'Это лишь отправная точка: проверьте груз на первом дайве. Со шлемом, перчатками или вторым слоем его нужно больше.',
+      'Расчётный груз — лишь отправная точка: проверьте его на первом дайве. Со шлемом, перчатками или вторым слоем груза нужно больше.',
     check: {
       title: 'Проверка груза',
       surface:
@@ -489,7 +489,7 @@ export const ru: Translation = {
       ownSize: 'В профиле: {{size}}.',
       size: '{{item}}: размер',
       otherSize: 'Что ещё и размер',
-      noSize: 'Нет размера',
+      noSize: 'Не указан',
       oneSize: 'Один размер',
     },
     readiness: {
@@ -542,7 +542,7 @@ export const ru: Translation = {
       noNameOrBirthDate: 'Для анкеты нужны имя и дата рождения',
       identified: 'Имя и дата рождения указаны',
       longBreak:
-        'Последний дайв был {{date}}, дайв-центр может попросить освежить навыки',
+        'Последний дайв был {{date}}. Дайв-центр может попросить освежить навыки',
     },
     packing: {
       title: 'Сборы',
@@ -744,7 +744,7 @@ export const ru: Translation = {
     dueToday: 'Срок сегодня',
     dueSince: 'Срок прошёл {{date}}',
     noDivesLeft: 'Лимит дайвов исчерпан',
-    loggedSince: 'Записано с {{date}}',
+    loggedSince: 'с {{date}}',
     meters: {
       time: 'Прошедшее время из интервала ТО',
       dives: 'Сделанные дайвы из интервала ТО',
@@ -756,7 +756,7 @@ export const ru: Translation = {
       everyDives_few: 'Раз в {{count}} дайва',
       everyDives_many: 'Раз в {{count}} дайвов',
       everyDives_other: 'Раз в {{count}} дайва',
-      next: 'Следующее до {{date}}',
+      next: 'Срок: {{date}}',
     },
     service: {
       history: 'История обслуживания',
@@ -838,8 +838,7 @@ export const ru: Translation = {
       endsIn_many: 'Дайв-страховка закончится через {{count}} дней.',
       endsIn_other: 'Дайв-страховка закончится через {{count}} дня.',
       endsToday: 'Дайв-страховка заканчивается сегодня.',
-      // A Russian date brings its own full stop, in "г.".
-      ended: 'Дайв-страховка закончилась {{date}}',
+      ended: 'Дайв-страховка закончилась {{date}}.',
     },
     continued: 'Следом без перерыва действует другой полис.',
     renew: 'Добавить новый полис',
@@ -851,20 +850,20 @@ export const ru: Translation = {
       frontPhotoId: {
         side: 'Лицевая сторона',
         name: 'Фото лицевой стороны',
-        add: 'Добавить лицевую сторону',
-        change: 'Заменить лицевую сторону',
+        add: 'Добавить фото спереди',
+        change: 'Заменить фото спереди',
       },
       backPhotoId: {
         side: 'Оборот',
         name: 'Фото оборота',
-        add: 'Добавить оборотную сторону',
-        change: 'Заменить оборотную сторону',
+        add: 'Добавить фото оборота',
+        change: 'Заменить фото оборота',
       },
     },
     counter: {
-      open: 'Показать в дайв-центре',
+      open: 'Предъявить',
       position: 'Карточка {{position}} из {{total}}',
-      lastDive: 'Последний {{date}}',
+      lastDive: 'последний {{date}}',
     },
     reminders: {
       channel: 'Напоминания о страховке',
@@ -872,7 +871,7 @@ export const ru: Translation = {
       title_few: 'Дайв-страховка закончится через {{count}} дня',
       title_many: 'Дайв-страховка закончится через {{count}} дней',
       title_other: 'Дайв-страховка закончится через {{count}} дня',
-      body: 'Полис {{insurer}} действует до {{date}} — продлите его до следующего дайва.',
+      body: 'Полис {{insurer}} действует до {{date}}. Продлите его до следующего дайва.',
       allow: 'Напомнить заранее',
       off: 'Уведомления выключены',
       denied:
@@ -959,7 +958,7 @@ export const ru: Translation = {
       filters: {
         all: 'Все {{total, number}}',
         ready: 'Готовые {{total, number}}',
-        flagged: 'С ошибками {{total, number}}',
+        flagged: 'Ошибки {{total, number}}',
         duplicate: 'Повторы {{total, number}}',
       },
       row: 'Строка {{line}}',
@@ -1111,14 +1110,14 @@ export const ru: Translation = {
       water: 'Вода',
       suit: 'Ваш костюм',
       depths: 'Глубины',
-      inSeason: 'Сезон',
-      offSeason: 'Не сезон',
+      inSeason: 'сезон',
+      offSeason: 'не сезон',
       earlierMonth: 'Предыдущий месяц',
       laterMonth: 'Следующий месяц',
       plan: 'Запланировать поездку',
     },
     fit: {
-      fits: 'Подходит по уровню',
+      fits: 'Вам по силам',
       experience: 'Нужно дайвов: {{dives}}',
       drysuit: 'Нужен курс по сухому костюму',
       training: 'Нужен продвинутый курс',
