@@ -55,6 +55,9 @@ export function useAsking(
   }
 
   async function ask(question: string): Promise<void> {
+    if (client.getQueryData<Attempt | null>(ATTEMPT_KEY)?.problem === null) {
+      return;
+    }
     const id = randomId();
     setAttempt({id, question, problem: null});
     try {

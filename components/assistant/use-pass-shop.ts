@@ -11,6 +11,8 @@ import {
 import {useAccount, useAdapters, useAppSelector} from '../../store/hooks';
 import {STATUS_QUERY} from './use-status';
 
+const PASS_ACTIONS = {mutationKey: ['pass']};
+
 export interface PassShop {
   buy(): void;
   restore(): void;
@@ -37,6 +39,7 @@ export function usePassShop(
     isPending,
     variables,
   } = useMutation({
+    ...PASS_ACTIONS,
     mutationFn: async (action: PassAction) => store && action(account, store),
     onSuccess: result => result && client.invalidateQueries(STATUS_QUERY),
     // Actions in one scope take turns.
@@ -49,12 +52,19 @@ export function usePassShop(
     }
   }, [store, isOnline, mutate]);
 
+  function buy(): void {
+    // A second tap can come before the button is drawn as busy.
+    if (client.isMutating(PASS_ACTIONS) === 0) {
+      mutate(buyPass);
+    }
+  }
+
   if (!store) {
     return null;
   }
   const ending = isError ? 'storeFailed' : outcome;
   return {
-    buy: () => mutate(buyPass),
+    buy,
     restore: () => mutate(restorePasses),
     retry: () =>
       mutate(variables === restorePasses ? restorePasses : finishPurchase),

@@ -56,6 +56,31 @@ test('check 9: 25 hours after first use the assistant is locked, until a pass op
   await expect(await passUntil(page, 60)).toBeVisible();
 });
 
+test('a double tap buys one pass, and asks one question', async ({
+  phone,
+  page,
+}) => {
+  const tapTwice = (name: string) =>
+    button(page, name).evaluate((control: HTMLElement) => {
+      control.click();
+      control.click();
+    });
+  await phone.ageFreeDay();
+  await phone.signIn();
+  await openAssistant(phone);
+  const posted: string[] = [];
+  page.on('request', request =>
+    posted.push(...(request.url().match(/\/(?:passes|ask)$/) ?? [])),
+  );
+
+  await expect(button(page, 'Buy 30-day pass')).toBeEnabled();
+  await tapTwice('Buy 30-day pass');
+  await tapTwice('Where can I see mantas?');
+
+  await expect(button(page, 'Plan this trip').first()).toBeVisible();
+  expect(posted).toEqual(['/passes', '/ask']);
+});
+
 test('a failed purchase is shown, and one that is cut off is paid once', async ({
   phone,
   page,
