@@ -1,4 +1,4 @@
-import {addDays, localInstant} from '../calendar';
+import {addDays, localDateAt, localInstant} from '../calendar';
 import {isContinued} from './cover';
 import type {Insurance} from './insurance';
 
@@ -11,7 +11,7 @@ interface ExpiryReminder {
   atEpochMs: number;
 }
 
-/** The reminders still to come, soonest first. */
+/** The reminders still to come, soonest first. None comes before its policy has started. */
 export function expiryReminders(
   policies: readonly Insurance[],
   nowMs: number,
@@ -28,6 +28,9 @@ export function expiryReminders(
         ),
       })),
     )
-    .filter(reminder => reminder.atEpochMs > nowMs)
+    .filter(
+      ({policy, atEpochMs}) =>
+        atEpochMs > nowMs && localDateAt(atEpochMs) >= policy.validFrom,
+    )
     .sort((a, b) => a.atEpochMs - b.atEpochMs);
 }

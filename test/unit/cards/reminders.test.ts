@@ -29,6 +29,17 @@ test.each([
   );
 });
 
+test.each([
+  ['2027-03-11', BOTH],
+  ['2027-03-12', BOTH.slice(1)],
+  ['2027-04-04', []],
+])('a short policy that starts on %s gets %j', (validFrom, times) => {
+  const now = localInstant('2027-01-07', '12:00');
+  expect(timesOf(expiryReminders([{...POLICY, validFrom}], now))).toEqual(
+    times,
+  );
+});
+
 describe('the scheduled reminders', () => {
   const policy = creation('insurance', POLICY);
   const settle = () => new Promise(setImmediate);
