@@ -148,6 +148,14 @@ export function wearableLeadKg(kg: number, system: UnitSystem): number {
     : kg;
 }
 
+/** A depth as cards and guides quote it: 30 m is 100 ft, not 98. It stays the same in whole metres. */
+export function quotedDepthM(depthM: number, system: UnitSystem): number {
+  const quoted = toMetric(roundTo(fromMetric(depthM, 'ft') / 5, 0) * 5, 'ft');
+  return system === 'imperial' && roundTo(quoted, 0) === roundTo(depthM, 0)
+    ? quoted
+    : depthM;
+}
+
 /** The next whole unit up (+1) or down (−1), within the quantity's range. */
 export function stepValue(
   quantity: Quantity,

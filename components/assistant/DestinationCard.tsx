@@ -6,6 +6,7 @@ import type {Destination} from '../../models/assistant/guide';
 import {fitOf} from '../../models/assistant/ranking';
 import {nextGoodMonth, waterTempIn} from '../../models/assistant/seasons';
 import {planTrip} from '../../models/assistant/trip-plan';
+import {quotedDepthM} from '../../models/units';
 import {space} from '../../stylesheets/tokens';
 import {joinFacts} from '../../translation/formatter';
 import {Badge} from '../generic/Badge';
@@ -30,7 +31,7 @@ export function DestinationCard({
   askedMonth,
 }: Props): ReactElement {
   const format = useFormat();
-  const {t} = format;
+  const {t, units} = format;
   const navigation = useAppNavigation();
   const today = useToday();
   const [month, setMonth] = useState(
@@ -42,13 +43,22 @@ export function DestinationCard({
   const celsius = waterTempIn(destination, month);
   const figures = [
     ['water', format.roughly('temperature', [celsius])],
-    ['depths', format.roughly('depth', depthsM)],
+    [
+      'depths',
+      format.roughly(
+        'depth',
+        depthsM.map(depthM => quotedDepthM(depthM, units)),
+      ),
+    ],
     ['suit', format.suggestedSuit(suitAt(diver, celsius))],
   ] as const;
 
   function plan(): void {
     navigation.navigate('TripForm', {
-      plan: {...planTrip(destination, diver, month, today), destination: name},
+      plan: {
+        ...planTrip(destination, diver, month, today, units),
+        destination: name,
+      },
     });
   }
 

@@ -13,6 +13,7 @@ import {
   namesMatching,
 } from '../../models/cards/levels';
 import type {CardSide} from '../../models/cards/wallet';
+import {quotedDepthM} from '../../models/units';
 import {SwitchField} from '../generic/form/ChoiceField';
 import {DateField} from '../generic/form/DateField';
 import {QuantityField} from '../generic/form/NumberField';
@@ -20,12 +21,14 @@ import {RecordToEdit} from '../generic/form/RecordToEdit';
 import {TextField} from '../generic/form/TextField';
 import type {FieldProps} from '../generic/form/use-field';
 import {type Form, useSchemaForm} from '../generic/form/use-schema-form';
+import {useFormat} from '../generic/hooks/use-format';
 import {SideBySide} from '../generic/Layout';
 import type {RouteProps} from '../routes';
 import {CardForm} from './CardForm';
 
 /** Fills in flag and limit when the diver picks or types a known level, never on opening. */
 function useLevelDefaults(form: Form<CertificationData>): void {
+  const {units} = useFormat();
   useEffect(
     () =>
       form.watch(({agency, level}, {name}) => {
@@ -34,12 +37,16 @@ function useLevelDefaults(form: Form<CertificationData>): void {
           findKnownLevel(agency ?? '', level ?? '');
         if (known) {
           form.setValue('aboveEntryLevel', known.aboveEntryLevel);
-          form.setValue('depthLimitM', known.depthLimitM, {
-            shouldValidate: true,
-          });
+          form.setValue(
+            'depthLimitM',
+            known.depthLimitM && quotedDepthM(known.depthLimitM, units),
+            {
+              shouldValidate: true,
+            },
+          );
         }
       }).unsubscribe,
-    [form],
+    [form, units],
   );
 }
 

@@ -1,4 +1,5 @@
 import {fold} from '../text';
+import {roundTo} from '../units';
 import type {DiverContext} from './context';
 import {type Destination, GUIDE} from './guide';
 import {isInSeason, MONTHS, waterTempIn} from './seasons';
@@ -28,12 +29,15 @@ export interface RankedDestination {
   chillC: number;
 }
 
+/** In whole metres, so that a 60 ft card reaches as far as an 18 m one. */
 export function depthLimitOf({certifications}: DiverContext): number {
   const limits = certifications.flatMap(
     card =>
       card.depthLimitM ?? (card.aboveEntryLevel ? USUAL_LIMIT_M.advanced : []),
   );
-  return limits.length > 0 ? Math.max(...limits) : USUAL_LIMIT_M.entry;
+  return limits.length > 0
+    ? roundTo(Math.max(...limits), 0)
+    : USUAL_LIMIT_M.entry;
 }
 
 function divesDry({certifications, suitHistory}: DiverContext): boolean {

@@ -1,5 +1,6 @@
 import {addDays, addMonths, type CalendarDate} from '../calendar';
 import type {TripData} from '../trips/trip';
+import {quotedDepthM, type UnitSystem} from '../units';
 import type {DiverContext} from './context';
 import type {Destination} from './guide';
 import {depthLimitOf} from './ranking';
@@ -15,6 +16,7 @@ export function planTrip(
   diver: DiverContext,
   month: number,
   today: CalendarDate,
+  units: UnitSystem,
 ): Partial<TripData> {
   const tomorrow = addDays(today, 1);
   const monthsAhead = (month - monthOf(tomorrow) + 12) % 12;
@@ -24,7 +26,10 @@ export function planTrip(
     startDate,
     endDate: addDays(startDate, NIGHTS),
     plannedDives: DIVES,
-    plannedMaxDepthM: Math.min(destination.depthsM[1], depthLimitOf(diver)),
+    plannedMaxDepthM: quotedDepthM(
+      Math.min(destination.depthsM[1], depthLimitOf(diver)),
+      units,
+    ),
     waterTempC: waterTempIn(destination, month),
   };
 }

@@ -4,6 +4,7 @@ import {
   knownLevelsOf,
   namesMatching,
 } from '../../../models/cards/levels';
+import {quotedDepthM, shownValue} from '../../../models/units';
 
 test.each([
   ['PADI', 'Open Water Diver', false, 18],
@@ -19,6 +20,18 @@ test.each([
     aboveEntryLevel,
     depthLimitM,
   });
+});
+
+test.each([
+  [12, 40],
+  [18, 60],
+  [30, 100],
+  [40, 130],
+  [60, 197],
+])('a limit of %d m is quoted as %d ft', (metres, feet) => {
+  const quoted = quotedDepthM(metres, 'imperial');
+  expect(shownValue('depth', quoted, 'imperial')).toBe(feet);
+  expect(quotedDepthM(metres, 'metric')).toBe(metres);
 });
 
 test('nothing is guessed for another agency or level', () => {
