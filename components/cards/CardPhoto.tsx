@@ -15,6 +15,8 @@ interface Props {
   side: CardSide;
   photoId: string | null;
   label: string;
+  /** Width over height. The photo is cropped to it. */
+  aspectRatio?: number;
   onPress: () => void;
 }
 
@@ -23,6 +25,7 @@ export function CardPhoto({
   side,
   photoId,
   label,
+  aspectRatio = CARD_ASPECT,
   onPress,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -32,7 +35,7 @@ export function CardPhoto({
       <Touchable
         aria-label={label}
         onPress={onPress}
-        style={[styles.frame, photoId === null && styles.empty]}>
+        style={[styles.frame, {aspectRatio}, photoId === null && styles.empty]}>
         {photoId === null ? (
           <>
             <Icon glyph={Camera} color="action" size={24} />
@@ -53,7 +56,6 @@ export function CardPhoto({
 
 const useStyles = themedStyles(theme => ({
   frame: {
-    aspectRatio: CARD_ASPECT,
     alignItems: 'center',
     gap: space.xs,
     overflow: 'hidden',

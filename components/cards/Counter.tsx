@@ -76,7 +76,7 @@ function CounterPage({card}: {card: Card}): ReactElement {
         <CardFace card={card} />
       )}
       {CARD_SIDES.map(side => (
-        <ShownPhoto key={side} card={card} side={side} />
+        <ShownPhoto key={side} card={card} side={side} uncropped />
       ))}
       <Facts facts={others} />
     </ScrollView>

@@ -1,19 +1,27 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type Card, type CardSide, photoIdsOf} from '../../models/cards/wallet';
+import {useRecord} from '../generic/hooks/use-live-query';
 import {PhotoViewer} from '../generic/photos/PhotoViewer';
 import {CardPhoto} from './CardPhoto';
 
 interface Props {
   card: Card;
   side: CardSide;
+  /** In a screenshot or a hasty photo, the card may lie outside the middle. */
+  uncropped?: boolean;
 }
 
-/** A side that has a photo. A tap opens it uncropped. */
-export function ShownPhoto({card, side}: Props): ReactElement | null {
+/** A side that has a photo. A tap fills the screen with it. */
+export function ShownPhoto({
+  card,
+  side,
+  uncropped,
+}: Props): ReactElement | null {
   const {t} = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const photoId = card[side];
+  const photo = useRecord('photo', photoId ?? undefined);
   if (photoId === null) {
     return null;
   }
@@ -24,6 +32,9 @@ export function ShownPhoto({card, side}: Props): ReactElement | null {
         side={side}
         photoId={photoId}
         label={t(`cards.photos.${side}.name`)}
+        aspectRatio={
+          uncropped && photo ? photo.width / photo.height : undefined
+        }
         onPress={() => setOpen(true)}
       />
       {isOpen && (

@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import {expect, test} from './support/fixtures';
 import {kitOn, openKit} from './support/kit';
 import {samplePhoto} from './support/photos';
@@ -65,6 +66,22 @@ test('a card cannot expire before it was issued', async ({phone}) => {
   await expect(errorOf('Expires')).toHaveText(
     'The end can’t be before the start.',
   );
+});
+
+test('the counter shows a tall screenshot whole', async ({phone, page}) => {
+  const {button, press} = await startCard(phone);
+  const create = {width: 300, height: 600, channels: 3, background: 'navy'};
+  await press('Add front photo');
+  await phone.pickFiles(button('Choose from library'), {
+    name: 'e-card.png',
+    mimeType: 'image/png',
+    buffer: await sharp({create}).png().toBuffer(),
+  });
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await press('Save');
+  await press('Show at the counter');
+
+  await expect(button('Front photo')).toHaveCSS('aspect-ratio', '0.5 / 1');
 });
 
 test('a card and its photos reach a second phone, and deleting removes them from both', async ({
