@@ -3,13 +3,12 @@ import type {DiveGroup} from '../advice/question';
 import {stepOfSuit, SUIT_STEPS, type SuitStep} from '../advice/steps';
 import {adviseSuit, baseStepAt} from '../advice/suit';
 import type {CalendarDate} from '../calendar';
-import type {Certification} from '../cards/certification';
+import {type Certification, highestFirst} from '../cards/certification';
 import {isPresent} from '../collections';
 import {COMFORTS, type Dive} from '../dives/dive';
 import type {Totals} from '../dives/totals';
 import {isInOrder, measure, optional, text} from '../fields';
 import {clip} from '../text';
-import {highestFirst} from '../trips/facts';
 
 const CONTEXT_LIMITS = {certifications: 10, sites: 8, nameLength: 60};
 

@@ -8,6 +8,7 @@ import {
   recordId,
   text,
 } from '../fields';
+import {compareText} from '../text';
 
 export const certificationSchema = z
   .object({
@@ -27,3 +28,13 @@ export const certificationSchema = z
   );
 export type CertificationData = z.output<typeof certificationSchema>;
 export type Certification = CertificationData & {id: string};
+
+/** The card that a shop wants to see comes first. */
+export function highestFirst(cards: readonly Certification[]): Certification[] {
+  return [...cards].sort(
+    (a, b) =>
+      Number(b.aboveEntryLevel) - Number(a.aboveEntryLevel) ||
+      (b.depthLimitM ?? 0) - (a.depthLimitM ?? 0) ||
+      compareText(b.issuedOn ?? '', a.issuedOn ?? ''),
+  );
+}

@@ -2,8 +2,7 @@ import type {CalendarDate} from '../calendar';
 import {isPresent} from '../collections';
 import type {Photo, PhotoOwner} from '../photo';
 import type {Edit} from '../sync/edits';
-import {compareText} from '../text';
-import type {Certification} from './certification';
+import {type Certification, highestFirst} from './certification';
 import {latestEndFirst, type PolicyState, policyStateOn} from './cover';
 import type {Insurance} from './insurance';
 import {expiryStateOn} from './validity';
@@ -41,14 +40,6 @@ const STATE_ORDER: Record<PolicyState, number> = {
   expired: 2,
 };
 
-function highestFirst(a: Certification, b: Certification): number {
-  return (
-    Number(b.aboveEntryLevel) - Number(a.aboveEntryLevel) ||
-    (b.depthLimitM ?? 0) - (a.depthLimitM ?? 0) ||
-    compareText(b.issuedOn ?? '', a.issuedOn ?? '')
-  );
-}
-
 /** What a shop asks for comes first: the highest certification and the policy in force. */
 export function arrangeWallet(
   certifications: readonly Certification[],
@@ -58,9 +49,9 @@ export function arrangeWallet(
   const inForceFirst = (a: Card, b: Card): number =>
     STATE_ORDER[cardStateOn(a, today)] - STATE_ORDER[cardStateOn(b, today)];
   return {
-    certifications: certifications
+    certifications: highestFirst(certifications)
       .map((card): CertificationCard => ({...card, type: 'certification'}))
-      .sort((a, b) => inForceFirst(a, b) || highestFirst(a, b)),
+      .sort(inForceFirst),
     policies: policies
       .map((card): InsuranceCard => ({...card, type: 'insurance'}))
       .sort((a, b) => inForceFirst(a, b) || latestEndFirst(a, b)),

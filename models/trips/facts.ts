@@ -5,7 +5,6 @@ import type {Insurance} from '../cards/insurance';
 import type {Totals} from '../dives/totals';
 import type {GearStatus} from '../gear/servicing';
 import type {Profile} from '../profile';
-import {compareText} from '../text';
 import type {Trip} from './trip';
 
 export interface DiverFacts {
@@ -33,14 +32,4 @@ export interface PaperworkFacts extends TripFacts {
   career: Totals;
   /** In the suggested suit. */
   loggedLeadKg: number | null;
-}
-
-/** The card that a shop wants to see comes first. */
-export function highestFirst(cards: readonly Certification[]): Certification[] {
-  return [...cards].sort(
-    (a, b) =>
-      Number(b.aboveEntryLevel) - Number(a.aboveEntryLevel) ||
-      (b.depthLimitM ?? 0) - (a.depthLimitM ?? 0) ||
-      compareText(b.issuedOn ?? '', a.issuedOn ?? ''),
-  );
 }

@@ -1,13 +1,13 @@
 import {warmthToSpare} from '../advice/steps';
 import {addMonths} from '../calendar';
-import type {Certification} from '../cards/certification';
+import {type Certification, highestFirst} from '../cards/certification';
 import {firstUncoveredDay} from '../cards/cover';
 import {isPresent} from '../collections';
 import type {GearCategory} from '../gear/gear';
 import {ownedWetsuits} from '../gear/inventory';
 import {type GearStatus, serviceStateOn} from '../gear/servicing';
 import {roundTo} from '../units';
-import {highestFirst, type TripFacts} from './facts';
+import type {TripFacts} from './facts';
 import {type Finding, type Level, LEVELS} from './findings';
 import {takenGear} from './packing';
 import {isRented, isSized} from './rentals';

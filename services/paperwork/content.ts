@@ -1,7 +1,10 @@
-import type {Certification} from '../../models/cards/certification';
+import {
+  type Certification,
+  highestFirst,
+} from '../../models/cards/certification';
 import type {Insurance} from '../../models/cards/insurance';
 import {compareText} from '../../models/text';
-import {highestFirst, type PaperworkFacts} from '../../models/trips/facts';
+import type {PaperworkFacts} from '../../models/trips/facts';
 import {otherShoeSizes} from '../../models/trips/shoe-size';
 import {joinFacts} from '../../translation/formatter';
 import type {en} from '../../translation/resources/en';
