@@ -1,4 +1,5 @@
 import Backpack from 'lucide-react-native/icons/backpack';
+import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SectionList, View} from 'react-native';
@@ -40,7 +41,7 @@ export function GearList(): ReactElement {
           icon={Backpack}
           title={t('gear.emptyTitle')}
           body={t('gear.emptyBody')}
-          actions={[add]}
+          actions={[{...add, icon: Plus}]}
         />
       </Screen>
     );

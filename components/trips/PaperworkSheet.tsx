@@ -83,14 +83,11 @@ export function PaperworkSheet({facts, onClose}: Props): ReactElement {
       {hasWarnings ? (
         <View>
           <Banner tone="amber" message={t('paperwork.sheet.incomplete')} />
-          <ReadinessRows trip={facts.trip} rows={redRows} onLeave={onClose} />
+          <ReadinessRows facts={facts} rows={redRows} />
           {paperwork && (
             <PaperworkGaps
               paperwork={paperwork}
-              onFix={gap => {
-                onClose();
-                openGap(navigation, facts.trip, gap);
-              }}
+              onFix={gap => openGap(navigation, facts.trip, gap)}
             />
           )}
         </View>

@@ -23,7 +23,7 @@ export function ReadinessPanel({facts}: {facts: TripFacts}): ReactElement {
       <Panel>
         <ReadinessMeter rows={rows} />
       </Panel>
-      <ReadinessRows trip={facts.trip} rows={shown} />
+      <ReadinessRows facts={facts} rows={shown} />
       {shown.length < rows.length && (
         <Button
           kind="plain"

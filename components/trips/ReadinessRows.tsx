@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import type {TripFacts} from '../../models/trips/facts';
 import type {ReadinessRow} from '../../models/trips/readiness';
-import type {Trip} from '../../models/trips/trip';
 import {useFormat} from '../generic/hooks/use-format';
 import {useToday} from '../generic/hooks/use-today';
 import {useAppNavigation} from '../routes';
@@ -10,13 +10,11 @@ import {StatusRow} from './StatusRow';
 import {describeFinding} from './wording';
 
 interface Props {
-  trip: Trip;
+  facts: TripFacts;
   rows: readonly ReadinessRow[];
-  /** Called as a row leads elsewhere. */
-  onLeave?: () => void;
 }
 
-export function ReadinessRows({trip, rows, onLeave}: Props): ReactElement {
+export function ReadinessRows({facts, rows}: Props): ReactElement {
   const format = useFormat();
   const today = useToday();
   const navigation = useAppNavigation();
@@ -28,12 +26,9 @@ export function ReadinessRows({trip, rows, onLeave}: Props): ReactElement {
           level={level}
           title={format.t(`trips.readiness.subjects.${subject}`)}
           reasons={findings.map(finding =>
-            describeFinding(finding, format, today),
+            describeFinding(finding, facts, format, today),
           )}
-          onPress={() => {
-            onLeave?.();
-            openFinding(navigation, trip, findings[0]);
-          }}
+          onPress={() => openFinding(navigation, facts.trip, findings[0])}
         />
       ))}
     </View>

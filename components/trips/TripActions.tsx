@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import {type ReactElement, useState} from 'react';
@@ -19,6 +20,8 @@ export function TripActions({facts, isAhead}: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const [isSharing, setSharing] = useState(false);
+  // The sheet steps aside for a fix, and is back for the next one.
+  const isFocused = useIsFocused();
   const {packedCount, itemCount} = packingList(facts.trip, facts.gear);
   return (
     <>
@@ -41,7 +44,7 @@ export function TripActions({facts, isAhead}: Props): ReactElement {
           onPress={() => setSharing(true)}
         />
       </SideBySide>
-      {isSharing && (
+      {isSharing && isFocused && (
         <PaperworkSheet facts={facts} onClose={() => setSharing(false)} />
       )}
     </>

@@ -1,8 +1,9 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {v4 as randomId} from 'uuid';
 import type {Profile} from '../../models/profile';
+import {endAfterMove} from '../../models/trips/timeline';
 import {
   PLANNED_DIVES,
   type Trip,
@@ -23,9 +24,22 @@ import {Section} from '../generic/Section';
 import {type RouteProps, useAppNavigation} from '../routes';
 import {RentalFields} from './RentalFields';
 
+function useEndFollowingStart(form: Form<TripData>): void {
+  useEffect(() => {
+    let {startDate}: Partial<TripData> = form.getValues();
+    return form.watch(({startDate: newStart, endDate}, {name}) => {
+      if (name === 'startDate' && startDate && endDate && newStart) {
+        form.setValue('endDate', endAfterMove({startDate, endDate}, newStart));
+      }
+      startDate = newStart;
+    }).unsubscribe;
+  }, [form]);
+}
+
 function PlanFields({form}: {form: Form<TripData>}): ReactElement {
   const {t} = useTranslation();
   const startDate = useWatch({control: form.control, name: 'startDate'});
+  useEndFollowingStart(form);
   return (
     <>
       <TextField

@@ -63,12 +63,20 @@ export function describeGear(item: Gear, format: Formatter): string {
 
 export function describeFinding(
   finding: Finding,
+  {gear}: TripFacts,
   format: Formatter,
   today: CalendarDate,
 ): string {
   const {t} = format;
   const unbroken = (day: CalendarDate): string =>
     format.date(day).replace(/ /g, '\u00a0');
+  // Only their names tell two regulators apart.
+  const nameOf = (item: Gear): string =>
+    gear.filter(other => !other.retired && other.category === item.category)
+      .length > 1
+      ? format.gear(item)
+      : describeGear(item, format);
+
   switch (finding.reason) {
     case 'certified':
       return cardName({type: 'certification', card: finding.card});
@@ -97,17 +105,17 @@ export function describeFinding(
           ? 'trips.findings.serviceWasDue'
           : 'trips.findings.serviceWillBeDue',
         {
-          item: describeGear(finding.item, format),
+          item: nameOf(finding.item),
           date: unbroken(finding.day),
         },
       );
     case 'serviceDueByDives':
       return t('trips.findings.serviceDueByDives', {
-        item: describeGear(finding.item, format),
+        item: nameOf(finding.item),
       });
     case 'serviceDuringTrip':
       return t('trips.findings.serviceDuringTrip', {
-        item: describeGear(finding.item, format),
+        item: nameOf(finding.item),
         count: finding.divesLeft,
       });
     case 'essentialsMissing':

@@ -25,6 +25,16 @@ export function stageOn(
       };
 }
 
+/** A first day that is moved past the last one takes it along, so the trip keeps its length. */
+export function endAfterMove(
+  {startDate, endDate}: Dates,
+  newStart: CalendarDate,
+): CalendarDate {
+  return newStart > endDate
+    ? addDays(newStart, Math.max(0, daysBetween(startDate, endDate)))
+    : endDate;
+}
+
 /** For catching up on a trip afterwards, one day after the other. */
 export function nextDayToLog(
   {startDate, endDate}: Dates,

@@ -77,6 +77,10 @@ export const demoTrips: Tour = async ({phone, page, t, button, shot}) => {
   await button(t('actions.save')).waitFor();
   await shot('rentals');
   await button(t('actions.close')).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: t('actions.close')})
+    .click();
 
   await page.getByRole('button', {name: /4\/\d+/}).click();
   await page.getByRole('checkbox').first().click();

@@ -1,6 +1,7 @@
 import {newRental, offeredSizes} from '../../../models/trips/rentals';
 import {otherShoeSizes} from '../../../models/trips/shoe-size';
 import {
+  endAfterMove,
   nextDayToLog,
   splitTrips,
   stageOn,
@@ -62,4 +63,12 @@ test.each([
   [30, null],
 ])('shoe size EU %d is %j', (sizeEU, others) => {
   expect(otherShoeSizes(sizeEU)).toEqual(others);
+});
+
+test.each([
+  ['2027-01-10', '2027-01-23'],
+  ['2027-01-23', '2027-01-23'],
+  ['2027-02-27', '2027-03-06'],
+])('moved to start on %s, the trip ends on %s', (startDate, endDate) => {
+  expect(endAfterMove(trip, startDate)).toBe(endDate);
 });
