@@ -14,11 +14,11 @@ import type {TripData} from '../models/trips/trip';
 /** Pages open inside whichever tab asks for them, so Back always returns to where the diver was. */
 export type PageRoutes = {
   Log: undefined;
-  DiveDetail: {diveId: string};
+  LoggedDive: {diveId: string};
   Browse: undefined;
   Groups: {grouping: Grouping};
   GroupDives: {grouping: Grouping; name: string};
-  Statistics: undefined;
+  LogbookFigures: undefined;
 
   Calculator: {waterTempC: number} | undefined;
 

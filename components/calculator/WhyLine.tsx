@@ -43,7 +43,7 @@ function Citation({
   const navigation = useAppNavigation();
   const dive = useDiveSummary(diveId);
   return (
-    <Touchable onPress={() => navigation.navigate('DiveDetail', {diveId})}>
+    <Touchable onPress={() => navigation.navigate('LoggedDive', {diveId})}>
       <Reason {...reason}>
         <PanelLink>{nameOf(format, dive)}</PanelLink>
       </Reason>

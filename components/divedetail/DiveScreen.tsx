@@ -33,7 +33,7 @@ import {DiveFacts} from './DiveFacts';
 /** A longer name gets smaller type, to fit beside the date. */
 const SHORT_NAME_LENGTH = 20;
 
-export function DiveScreen({route}: RouteProps<'DiveDetail'>): ReactElement {
+export function DiveScreen({route}: RouteProps<'LoggedDive'>): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const save = useSave();

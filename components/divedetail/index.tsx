@@ -1,4 +1,4 @@
 import type {FeatureStack} from '../routes';
 import {DiveScreen} from './DiveScreen';
 
-export const diveDetailStack: FeatureStack = {pages: {DiveDetail: DiveScreen}};
+export const diveDetailStack: FeatureStack = {pages: {LoggedDive: DiveScreen}};

@@ -23,7 +23,7 @@ export function BrowseScreen(): ReactElement {
   return (
     <Screen>
       <PageTitle title={t('log.browse')} />
-      <Touchable onPress={() => navigation.navigate('Statistics')}>
+      <Touchable onPress={() => navigation.navigate('LogbookFigures')}>
         <DeepPanel>
           <Row gap="lg">
             <Icon glyph={ChartColumn} color="white" size={36} />

@@ -49,7 +49,7 @@ export function Records({
             }
             onPress={
               isLogged
-                ? () => navigation.navigate('DiveDetail', {diveId: id})
+                ? () => navigation.navigate('LoggedDive', {diveId: id})
                 : undefined
             }
           />

@@ -2,5 +2,5 @@ import type {FeatureStack} from '../routes';
 import {FiguresScreen} from './FiguresScreen';
 
 export const statisticsStack: FeatureStack = {
-  pages: {Statistics: FiguresScreen},
+  pages: {LogbookFigures: FiguresScreen},
 };

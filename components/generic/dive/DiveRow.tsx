@@ -40,7 +40,7 @@ export function DiveRow({
         dive.buddy && t('dive.withBuddy', {buddy: dive.buddy}),
       )}
       onPress={
-        onPress ?? (() => navigation.navigate('DiveDetail', {diveId: dive.id}))
+        onPress ?? (() => navigation.navigate('LoggedDive', {diveId: dive.id}))
       }
       leading={
         <>
