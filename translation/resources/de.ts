@@ -1361,6 +1361,8 @@ export const de: Translation = {
       explanation:
         'Alles wird zuerst auf diesem Handy gespeichert und geht von selbst in dein Konto, sobald du online bist.',
       onlyHere: 'Wartet auf diesem Handy',
+      photoStorageFull:
+        'In deinem Konto ist kein Platz für weitere Fotos, daher bleiben diese nur auf diesem Handy. Gelöschte Fotos geben ihren Platz nach 30 Tagen frei.',
       states: {
         syncing: 'Wird synchronisiert …',
         refused: 'Einige Änderungen abgelehnt',

@@ -1335,6 +1335,8 @@ export const en = {
       explanation:
         'Everything is saved on this phone first, and goes to your account by itself when there is a connection.',
       onlyHere: 'Waiting on this phone',
+      photoStorageFull:
+        'Your account has no room for more photos, so these stay on this phone only. Deleted photos free their space after 30 days.',
       states: {
         syncing: 'Syncing…',
         refused: 'Some changes were refused',

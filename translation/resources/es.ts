@@ -1359,6 +1359,8 @@ export const es: Translation = {
       explanation:
         'Todo se guarda primero en este móvil y pasa automáticamente a tu cuenta cuando hay conexión.',
       onlyHere: 'En espera en este móvil',
+      photoStorageFull:
+        'En tu cuenta no caben más fotos, así que estas se quedan solo en este móvil. Las fotos eliminadas liberan su espacio a los 30 días.',
       states: {
         syncing: 'Sincronizando…',
         refused: 'Hay cambios rechazados',

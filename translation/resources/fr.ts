@@ -1359,6 +1359,8 @@ export const fr: Translation = {
       explanation:
         'Tout est d’abord enregistré sur ce téléphone, puis rejoint votre compte dès qu’il y a du réseau.',
       onlyHere: 'En attente sur ce téléphone',
+      photoStorageFull:
+        'Votre compte n’a plus de place pour d’autres photos : celles-ci restent uniquement sur ce téléphone. Les photos supprimées libèrent leur place après 30 jours.',
       states: {
         syncing: 'Synchronisation…',
         refused: 'Modifications refusées',

@@ -1355,6 +1355,8 @@ export const nl: Translation = {
       explanation:
         'Alles wordt eerst op deze telefoon opgeslagen en gaat vanzelf naar je account zodra er verbinding is.',
       onlyHere: 'In de wachtrij op deze telefoon',
+      photoStorageFull:
+        'Je account heeft geen ruimte voor meer foto’s, dus deze blijven alleen op deze telefoon. De ruimte van verwijderde foto’s komt na 30 dagen vrij.',
       states: {
         syncing: 'Synchroniseren…',
         refused: 'Er zijn wijzigingen geweigerd',

@@ -1420,6 +1420,8 @@ export const pl: Translation = {
       explanation:
         'Wszystko zapisuje się najpierw w telefonie, a gdy jest internet, samo trafia na Twoje konto.',
       onlyHere: 'Czeka w tym telefonie',
+      photoStorageFull:
+        'Na Twoim koncie nie ma miejsca na kolejne zdjęcia, więc te zostają tylko w tym telefonie. Miejsce po usuniętych zdjęciach zwalnia się po 30 dniach.',
       states: {
         syncing: 'Synchronizacja…',
         refused: 'Część zmian odrzucono',
