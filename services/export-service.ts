@@ -1,6 +1,13 @@
 import type {CalendarDate} from '../models/calendar';
-import {divesCsv, type NumberedDive} from '../models/export/dives-csv';
+import {writeCsv} from '../models/export/csv';
+import {DIVE_COLUMNS, type NumberedDive} from '../models/export/dives-csv';
 import {gearCsv} from '../models/export/gear-csv';
+import {
+  mapInChunks,
+  NOOP_CHECKPOINT,
+  type Checkpoint,
+  scaleProgress,
+} from '../models/job';
 import {fromFields} from '../models/sync/fields';
 import type {Topic} from './database/database';
 import type {LocalData} from './database/local-data';
@@ -23,14 +30,17 @@ export function readExportContents({db}: LocalData): Promise<ExportContents> {
 }
 
 /** One query, so that a sync in the meantime cannot drop or double a dive. */
-async function readAllDives({db, records}: LocalData): Promise<NumberedDive[]> {
+async function readAllDives(
+  {db, records}: LocalData,
+  checkpoint: Checkpoint,
+): Promise<NumberedDive[]> {
   const [{priorDiveCount}, rows] = await Promise.all([
     records.profile(),
     db.query<{data: string}>(
       'SELECT data FROM dives JOIN records USING (id) ORDER BY date, day_order',
     ),
   ]);
-  return rows.map(({data}, index) =>
+  return mapInChunks(rows, checkpoint, ({data}, index) =>
     Object.assign(fromFields('dive', JSON.parse(data)), {
       number: (priorDiveCount ?? 0) + index + 1,
     }),
@@ -48,9 +58,10 @@ function exportFileName(
 export async function makeExport(
   data: LocalData,
   today: CalendarDate,
+  checkpoint: Checkpoint = NOOP_CHECKPOINT,
 ): Promise<SharedFile[]> {
   const [dives, gear] = await Promise.all([
-    readAllDives(data),
+    readAllDives(data, scaleProgress(checkpoint, 0, 0.4)),
     data.records.all('gear'),
   ]);
   const services = await data.records.childrenOf(
@@ -61,12 +72,16 @@ export async function makeExport(
     {
       name: exportFileName('dives', today),
       mimeType: 'text/csv',
-      content: divesCsv(dives),
+      content: await writeCsv(
+        DIVE_COLUMNS,
+        dives,
+        scaleProgress(checkpoint, 0.4, 1),
+      ),
     },
     {
       name: exportFileName('gear', today),
       mimeType: 'text/csv',
-      content: gearCsv(gear, services),
+      content: await gearCsv(gear, services),
     },
   ];
 }

@@ -1,45 +1,21 @@
 import {v4 as randomId} from 'uuid';
 import type {DiveIdentity} from '../models/import/duplicates';
-import type {Job} from '../models/import/job';
 import {
   acceptedDives,
   type NumberedDay,
   type Review,
 } from '../models/import/review';
+import {
+  mapInChunks,
+  NOOP_CHECKPOINT,
+  type Checkpoint,
+  scaleProgress,
+} from '../models/job';
 import {PRIOR_DIVE_COUNTS} from '../models/profile';
 import type {Edit} from '../models/sync/edits';
 import {diveColumns} from './database/dive-index';
 import type {LocalData} from './database/local-data';
 import {queryRow} from './database/sql';
-
-interface JobControl {
-  signal: AbortSignal;
-  onProgress(share: number): void;
-}
-
-/** How long a job may keep the screen waiting. A phone's timers wake only once a frame. */
-const BUSY_MS = 50;
-
-/** Runs a job with pauses in which the screen draws and takes taps. Null when it is cancelled. */
-export async function runJob<Result>(
-  job: Job<Result>,
-  {signal, onProgress}: JobControl,
-  now: () => number = Date.now,
-): Promise<Result | null> {
-  let busySince = now();
-  while (!signal.aborted) {
-    const step = job.next();
-    if (step.done) {
-      return step.value;
-    }
-    if (now() - busySince >= BUSY_MS) {
-      onProgress(step.value);
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
-      busySince = now();
-    }
-  }
-  return null;
-}
 
 /** Deleted dives are not among them, so a file offers those again. */
 export function readDiveIdentities({db}: LocalData): Promise<DiveIdentity[]> {
@@ -52,13 +28,16 @@ export function readDiveIdentities({db}: LocalData): Promise<DiveIdentity[]> {
 export async function saveAccepted(
   {db, records}: LocalData,
   review: Review,
+  checkpoint: Checkpoint = NOOP_CHECKPOINT,
 ): Promise<void> {
   const days = await db.query<{date: string; next: number}>(
     'SELECT date, MAX(day_position) + 1 AS next FROM dives GROUP BY date',
   );
   const nextPosition = new Map(days.map(({date, next}) => [date, next]));
-  await records.save(
-    acceptedDives(review).map((dive): Edit => {
+  const edits = await mapInChunks(
+    acceptedDives(review),
+    scaleProgress(checkpoint, 0, 0.1),
+    (dive): Edit => {
       const {date, maxDepthM, bottomTimeMin} = dive;
       if (date === null || maxDepthM === null || bottomTimeMin === null) {
         throw new Error('An incomplete dive was accepted.');
@@ -77,8 +56,9 @@ export async function saveAccepted(
           source: 'import',
         },
       };
-    }),
+    },
   );
+  await records.save(edits, {}, scaleProgress(checkpoint, 0.1, 1));
 }
 
 /**

@@ -9,6 +9,7 @@ import {
 import {readDives} from '../../models/import/reader';
 import {type Review, startReview} from '../../models/import/review';
 import {hasBrokenLetters} from '../../models/import/row-cells';
+import {runJob} from '../../models/job';
 import {readDiveIdentities} from '../../services/import-service';
 import {useAccount} from '../../store/hooks';
 import {Banner} from '../generic/Banner';
@@ -61,9 +62,10 @@ export function ColumnsStep({
       return;
     }
     try {
-      const dives = await job.run(
-        readDiveIdentities(account).then(logbook =>
-          readDives(file, logbook, today),
+      const dives = await job.run(async checkpoint =>
+        runJob(
+          readDives(file, await readDiveIdentities(account), today),
+          checkpoint,
         ),
       );
       if (dives) {

@@ -24,6 +24,8 @@ import {PageTitle} from '../generic/PageTitle';
 import {Screen} from '../generic/Screen';
 import {Text} from '../generic/Text';
 import {useAppNavigation} from '../routes';
+import {JobProgress} from './JobProgress';
+import {useJob} from './use-job';
 
 interface FileProps {
   icon: Glyph;
@@ -66,6 +68,7 @@ export function ExportScreen(): ReactElement {
   const account = useAccount();
   const {shareSheet} = useAdapters();
   const today = useToday();
+  const job = useJob();
   const [phase, setPhase] = useState<'idle' | 'sharing' | 'failed'>('idle');
   const contents = useLiveQuery({
     key: ['exportContents'],
@@ -76,7 +79,12 @@ export function ExportScreen(): ReactElement {
   async function share(): Promise<void> {
     setPhase('sharing');
     try {
-      await shareSheet.share(await makeExport(account, today));
+      const files = await job.run(checkpoint =>
+        makeExport(account, today, checkpoint),
+      );
+      if (files) {
+        await shareSheet.share(files);
+      }
       setPhase('idle');
     } catch {
       setPhase('failed');
@@ -111,12 +119,14 @@ export function ExportScreen(): ReactElement {
           {phase === 'failed' && (
             <Banner tone="red" message={t('transfer.export.failed')} />
           )}
-          <Button
-            icon={Share}
-            label={t('transfer.export.share')}
-            busy={phase === 'sharing'}
-            onPress={share}
-          />
+          <JobProgress label={t('transfer.writing')} job={job}>
+            <Button
+              icon={Share}
+              label={t('transfer.export.share')}
+              busy={phase === 'sharing'}
+              onPress={share}
+            />
+          </JobProgress>
         </>
       }>
       <PageTitle

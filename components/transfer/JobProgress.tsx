@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../generic/Button';
 import {Column, Row} from '../generic/Layout';
@@ -10,10 +10,10 @@ interface Props {
   label: string;
   job: JobRunner;
   /** Shown while nothing runs. */
-  children: ReactElement;
+  children: ReactNode;
 }
 
-export function JobProgress({label, job, children}: Props): ReactElement {
+export function JobProgress({label, job, children}: Props): ReactNode {
   const {t} = useTranslation();
   if (job.progress === null) {
     return children;
@@ -27,6 +27,7 @@ export function JobProgress({label, job, children}: Props): ReactElement {
       <Button
         kind="secondary"
         label={t('actions.cancel')}
+        disabled={job.progress === 1}
         onPress={job.cancel}
       />
     </Row>

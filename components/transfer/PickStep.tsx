@@ -8,6 +8,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type OpenFile, openFile} from '../../models/import/reader';
 import {FileRefusal, MAX_FILE_BYTES} from '../../models/import/refusal';
+import {runJob} from '../../models/job';
 import {useAdapters} from '../../store/hooks';
 import {Button} from '../generic/Button';
 import {EmptyState} from '../generic/EmptyState';
@@ -54,7 +55,9 @@ export function PickStep({onOpened}: Props): ReactElement {
     anyTable: boolean,
   ): Promise<void> {
     try {
-      const file = await job.run(openFile(text, units, {anyTable}));
+      const file = await job.run(checkpoint =>
+        runJob(openFile(text, units, {anyTable}), checkpoint),
+      );
       if (file) {
         onOpened({...file, name});
       }

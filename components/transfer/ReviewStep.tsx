@@ -20,9 +20,11 @@ import {LeaveGuard} from '../generic/form/LeaveGuard';
 import {SaveBar} from '../generic/form/SaveBar';
 import {useSaving} from '../generic/form/use-saving';
 import {Text} from '../generic/Text';
+import {JobProgress} from './JobProgress';
 import {ReviewList} from './ReviewList';
 import {RowEditor} from './RowEditor';
 import {StepScreen} from './StepScreen';
+import {useJob} from './use-job';
 
 interface Props {
   initial: Review;
@@ -33,6 +35,7 @@ interface Props {
 export function ReviewStep({initial, onSaved, onBack}: Props): ReactElement {
   const {t} = useTranslation();
   const account = useAccount();
+  const job = useJob();
   const [review, setReview] = useState(initial);
   const [editing, setEditing] = useState<ReviewRow | null>(null);
   const [isGoingBack, setGoingBack] = useState(false);
@@ -54,6 +57,12 @@ export function ReviewStep({initial, onSaved, onBack}: Props): ReactElement {
     change(editedRow(row, dive, await readDiveIdentities(account)));
   }
 
+  function saveReview(): Promise<unknown> {
+    return job.run(checkpoint =>
+      runSave(() => saveAccepted(account, review, checkpoint)),
+    );
+  }
+
   const footer = (
     <>
       {waiting > 0 && (
@@ -71,12 +80,14 @@ export function ReviewStep({initial, onSaved, onBack}: Props): ReactElement {
         </Text>
       )}
       {accepted > 0 && (
-        <SaveBar
-          label={t('transfer.review.add', {count: accepted})}
-          phase={phase}
-          hasErrors={false}
-          onPress={() => runSave(() => saveAccepted(account, review))}
-        />
+        <JobProgress label={t('transfer.adding')} job={job}>
+          <SaveBar
+            label={t('transfer.review.add', {count: accepted})}
+            phase={phase}
+            hasErrors={false}
+            onPress={saveReview}
+          />
+        </JobProgress>
       )}
       {accepted + waiting === 0 && (
         <Banner

@@ -1,12 +1,17 @@
 import {useEffect, useRef, useState} from 'react';
-import type {Job} from '../../models/import/job';
-import {runJob} from '../../services/import-service';
+import {
+  CancellationError,
+  type Checkpoint,
+  createCheckpoint,
+} from '../../models/job';
 
 export interface JobRunner {
   /** From 0 to 1, or null while nothing runs. */
   progress: number | null;
   /** Null when the job is cancelled. */
-  run<Result>(job: Job<Result> | Promise<Job<Result>>): Promise<Result | null>;
+  run<Result>(
+    task: (checkpoint: Checkpoint) => Promise<Result>,
+  ): Promise<Result | null>;
   cancel(): void;
 }
 
@@ -22,14 +27,22 @@ export function useJob(): JobRunner {
   }
 
   async function run<Result>(
-    job: Job<Result> | Promise<Job<Result>>,
+    task: (checkpoint: Checkpoint) => Promise<Result>,
   ): Promise<Result | null> {
     cancel();
     running.current = new AbortController();
     const {signal} = running.current;
     setProgress(0);
     try {
-      return await runJob(await job, {signal, onProgress: setProgress});
+      const result = await task(
+        createCheckpoint(signal, setProgress, Date.now),
+      );
+      return signal.aborted ? null : result;
+    } catch (error) {
+      if (error instanceof CancellationError) {
+        return null;
+      }
+      throw error;
     } finally {
       if (!signal.aborted) {
         setProgress(null);

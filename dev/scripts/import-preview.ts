@@ -3,7 +3,6 @@ import {resolve} from 'node:path';
 import {parseArgs} from 'node:util';
 import {localDateAt} from '../../models/calendar';
 import {statusOf} from '../../models/import/candidate';
-import {finish} from '../../models/import/job';
 import {openQuestions} from '../../models/import/mapping';
 import {openFile, readDives} from '../../models/import/reader';
 import {
@@ -11,6 +10,7 @@ import {
   MAX_FILE_BYTES,
   STATED_LIMITS,
 } from '../../models/import/refusal';
+import {runJobSync} from '../../models/job';
 import {i18n} from '../../translation';
 
 function preview(): object {
@@ -28,13 +28,13 @@ function preview(): object {
     throw new FileRefusal('tooLarge');
   }
 
-  const file = finish(
+  const file = runJobSync(
     openFile(
       readFileSync(path, 'utf8'),
       values.imperial ? 'imperial' : 'metric',
     ),
   );
-  const {candidates} = finish(readDives(file, [], localDateAt(Date.now())));
+  const {candidates} = runJobSync(readDives(file, [], localDateAt(Date.now())));
   return {
     dives: candidates.map(candidate => ({
       number: candidate.number,

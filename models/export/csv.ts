@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import {mapInChunks, NOOP_CHECKPOINT, type Checkpoint} from '../job';
 
 export type Cell = string | number | null;
 
@@ -14,19 +15,26 @@ const BYTE_ORDER_MARK = '\ufeff';
 // starts with apostrophes gets one more, so that taking one off is always right.
 const FORMULA = /^'*[=+\-@\t\r＝＋－＠]/;
 
+/** A spreadsheet set to semicolons or tabs would otherwise start a new cell at one. */
+function needsQuotes(cell: Cell): boolean {
+  return typeof cell === 'string' && /[;\t]/.test(cell);
+}
+
 /** Text that a spreadsheet would run gets an apostrophe in front. Numbers stay numbers. */
-export function writeCsv<Item>(
+function formatRow(cells: readonly Cell[]): string {
+  return `${Papa.unparse([cells], {escapeFormulae: FORMULA, quotes: needsQuotes})}\r\n`;
+}
+
+export async function writeCsv<Item>(
   columns: ReadonlyArray<CsvColumn<Item>>,
   items: readonly Item[],
-): string {
-  const rows = [
-    columns.map(column => column.title),
-    ...items.map(item => columns.map(column => column.cell(item))),
-  ];
-  // A spreadsheet set to semicolons or tabs would otherwise start a new cell at one.
-  const quotes = (cell: Cell): boolean =>
-    typeof cell === 'string' && /[;\t]/.test(cell);
-  return `${BYTE_ORDER_MARK}${Papa.unparse(rows, {escapeFormulae: FORMULA, quotes})}\r\n`;
+  checkpoint: Checkpoint = NOOP_CHECKPOINT,
+): Promise<string> {
+  const header = formatRow(columns.map(column => column.title));
+  const lines = await mapInChunks(items, checkpoint, item =>
+    formatRow(columns.map(column => column.cell(item))),
+  );
+  return BYTE_ORDER_MARK + header + lines.join('');
 }
 
 export function unescapeFormula(cell: string): string {

@@ -1,6 +1,6 @@
 import type {DiveData} from '../dives/dive';
 import type {ImportField} from '../import/fields';
-import {type CsvColumn, joinList, writeCsv} from './csv';
+import {type CsvColumn, joinList} from './csv';
 
 export type NumberedDive = DiveData & {number: number};
 
@@ -39,7 +39,3 @@ export const DIVE_COLUMNS: readonly DiveColumn[] = [
   {title: 'Tags', field: 'tags', cell: dive => joinList(dive.tags)},
   column('Notes', 'notes', 'notes'),
 ];
-
-export function divesCsv(dives: readonly NumberedDive[]): string {
-  return writeCsv(DIVE_COLUMNS, dives);
-}

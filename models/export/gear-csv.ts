@@ -39,7 +39,7 @@ const GEAR_COLUMNS: ReadonlyArray<CsvColumn<GearRow>> = [
 export function gearCsv(
   gear: readonly Gear[],
   services: readonly ServiceRecord[],
-): string {
+): Promise<string> {
   const histories = groupBy(
     [...services].sort((a, b) => compareText(a.date, b.date)),
     service => service.gearId,

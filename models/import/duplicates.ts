@@ -1,7 +1,7 @@
 import {groupBy} from '../collections';
+import {forEachInChunks, type Job} from '../job';
 import {fold} from '../text';
 import type {Candidate, ReadDive} from './candidate';
-import {inSlices, type Job} from './job';
 
 /** What tells one dive from another. */
 export type DiveIdentity = Pick<
@@ -111,11 +111,11 @@ export function* markDuplicates(
     ? pairExactly(candidates, logbook)
     : [null, logbook];
   const logged = new DiveSet();
-  yield* inSlices(unpaired, [0.8, 0.9], dive => logged.add(dive));
+  yield* forEachInChunks(unpaired, [0.8, 0.9], dive => logged.add(dive));
 
   const earlier = new DiveSet();
   const marked: Candidate[] = [];
-  yield* inSlices(candidates, [0.9, 1], candidate => {
+  yield* forEachInChunks(candidates, [0.9, 1], candidate => {
     const {dive, problems} = candidate;
     let duplicateOf: Candidate['duplicateOf'] = null;
     if (paired?.has(candidate) || logged.has(dive, DEPTH_TOLERANCE_M)) {

@@ -1,8 +1,8 @@
 import type {CalendarDate} from '../calendar';
+import {runJobSync, forEachInChunks, type Job} from '../job';
 import type {UnitSystem} from '../units';
 import type {Candidate} from './candidate';
 import {type DiveIdentity, markDuplicates} from './duplicates';
-import {finish, inSlices, type Job} from './job';
 import {columnOf, guessMapping, type Mapping} from './mapping';
 import {rowReader} from './read-row';
 import {FileRefusal, MAX_DIVES} from './refusal';
@@ -53,7 +53,7 @@ export function* readDives(
   const rows = yield* groupSamples(table.rows, mapping);
   const readRow = rowReader(table, mapping, today);
   const candidates: Candidate[] = [];
-  yield* inSlices(rows, [rows === table.rows ? 0 : 0.3, 0.8], row => {
+  yield* forEachInChunks(rows, [rows === table.rows ? 0 : 0.3, 0.8], row => {
     const candidate = readRow(row);
     if (candidate && candidates.push(candidate) > MAX_DIVES) {
       throw new FileRefusal('tooManyDives');
@@ -77,7 +77,7 @@ export function previewDive(
   today: CalendarDate,
 ): Candidate | null {
   const readRow = rowReader(table, mapping, today);
-  for (const row of finish(
+  for (const row of runJobSync(
     groupSamples(table.rows.slice(0, PREVIEW_ROWS), mapping),
   )) {
     const candidate = readRow(row);

@@ -1,10 +1,10 @@
 import type {CalendarDate} from '../calendar';
 import {isPresent} from '../collections';
 import {diveSchema} from '../dives/dive';
+import {runJobSync} from '../job';
 import {compareText} from '../text';
 import {type Candidate, type ReadDive, statusOf} from './candidate';
 import {type DiveIdentity, markDuplicates} from './duplicates';
-import {finish} from './job';
 import type {FileDives} from './reader';
 
 export type Decision = 'accepted' | 'skipped';
@@ -69,7 +69,8 @@ export function editedRow(
   const edited = {...row, dive, problems: []};
   const sameDay = logbook.filter(({date}) => date === dive.date);
   const duplicateOf =
-    finish(markDuplicates([edited], sameDay, false))[0]?.duplicateOf ?? null;
+    runJobSync(markDuplicates([edited], sameDay, false))[0]?.duplicateOf ??
+    null;
   return {
     ...edited,
     duplicateOf,

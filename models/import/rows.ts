@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import type {Job} from './job';
+import type {Job} from '../job';
 import {FileRefusal} from './refusal';
 
 export interface Row {

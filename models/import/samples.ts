@@ -1,5 +1,5 @@
+import {forEachInChunks, type Job} from '../job';
 import type {ImportField} from './fields';
-import {inSlices, type Job} from './job';
 import {columnOf, type Mapping} from './mapping';
 import type {Row} from './rows';
 import {readDuration} from './values/durations';
@@ -62,7 +62,7 @@ export function* groupSamples(
   let name = '';
   let restarts = 0;
   let previous = NaN;
-  yield* inSlices(rows, [0, 0.3], row => {
+  yield* forEachInChunks(rows, [0, 0.3], row => {
     const ownName =
       `${row.cells[number] ?? ''} ${startNamesDive ? startOf(row) : ''}`.trim();
     name = ownName || name;

@@ -1,7 +1,7 @@
 import {DIVE_COLUMNS} from '../export/dives-csv';
+import {forEachInChunks, type Job} from '../job';
 import {findAnyTable, findHeader, type TableStart} from './find-header';
 import {type Header, readHeader} from './headers';
-import {inSlices, type Job} from './job';
 import {FileRefusal, MAX_FILE_BYTES, type RefusalReason} from './refusal';
 import {type Row, splitRows} from './rows';
 import {DITTO, divingWord, NOT_RECORDED} from './words/value-words';
@@ -148,7 +148,7 @@ export function* readTable(file: string, anyTable: boolean): Job<Table> {
   const table: Table = {headers, rows: [], isBackup, otherActivities: 0};
   const pickBody = bodyPicker(start);
   const isOtherActivity = otherActivityTest(headers);
-  yield* inSlices(allRows, [0.7, 0.9], fileRow => {
+  yield* forEachInChunks(allRows, [0.7, 0.9], fileRow => {
     const row = pickBody(fileRow);
     if (row && !isBackup) {
       const above = table.rows.at(-1)?.cells;

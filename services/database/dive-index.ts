@@ -2,6 +2,13 @@ import {groupBy} from '../../models/collections';
 import {type DayEntry, orderDay} from '../../models/dives/day-order';
 import type {Dive} from '../../models/dives/dive';
 import {labelsOf, searchTextOf} from '../../models/dives/labels';
+import {
+  forEachInChunks,
+  runJob,
+  mapInChunks,
+  type Checkpoint,
+  scaleProgress,
+} from '../../models/job';
 import {fromFields, isDeleted} from '../../models/sync/fields';
 import type {SyncRecord} from '../../models/sync/protocol';
 import {fold} from '../../models/text';
@@ -70,19 +77,25 @@ function labelRows(dive: Dive): SqlValue[][] {
 export async function indexDives(
   db: Reader,
   records: readonly SyncRecord[],
+  checkpoint: Checkpoint,
 ): Promise<Statement[]> {
   const ids = records.map(record => record.id);
-  const dives: Dive[] = records
-    .filter(record => !isDeleted(record))
-    .map(({id, data}) => Object.assign(fromFields('dive', data), {id}));
+  const dives: Dive[] = await mapInChunks(
+    records.filter(record => !isDeleted(record)),
+    scaleProgress(checkpoint, 0, 0.2),
+    ({id, data}) => Object.assign(fromFields('dive', data), {id}),
+  );
+  const labels = await mapInChunks(
+    dives,
+    scaleProgress(checkpoint, 0.2, 0.6),
+    labelRows,
+  );
   const neighbours = await readNeighbours(db, ids, dives);
 
   const rows: SqlValue[][] = [];
   const moves: Statement[] = [];
-  for (const day of groupBy(
-    [...neighbours, ...dives],
-    dive => dive.date,
-  ).values()) {
+  const days = groupBy([...neighbours, ...dives], dive => dive.date);
+  const orderingJob = forEachInChunks([...days.values()], [0.6, 1], day => {
     orderDay(day).forEach((dive, order) => {
       if (!('dayOrder' in dive)) {
         rows.push([
@@ -97,7 +110,8 @@ export async function indexDives(
         ]);
       }
     });
-  }
+  });
+  await runJob(orderingJob, checkpoint);
 
   return [
     ...whereIn('DELETE FROM dives WHERE id', ids),
@@ -109,7 +123,7 @@ export async function indexDives(
     ),
     ...insertRows(
       'INSERT OR IGNORE INTO dive_labels (dive_id, kind, folded, label, date)',
-      dives.flatMap(labelRows),
+      labels.flat(),
     ),
   ];
 }

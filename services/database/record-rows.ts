@@ -1,4 +1,10 @@
 import {groupBy} from '../../models/collections';
+import {
+  mapInChunks,
+  NOOP_CHECKPOINT,
+  type Checkpoint,
+  scaleProgress,
+} from '../../models/job';
 import {isDeleted, parentIdOf} from '../../models/sync/fields';
 import type {SyncRecord} from '../../models/sync/protocol';
 import {isRecordType, type RecordType} from '../../models/sync/record-types';
@@ -12,6 +18,7 @@ export type RecordRow = Record<keyof SyncRecord, string>;
 type Indexer = (
   db: Reader,
   records: readonly SyncRecord[],
+  checkpoint: Checkpoint,
 ) => Promise<Statement[]>;
 
 /** Types that grow too large to read whole keep a table of their own for queries. */
@@ -51,18 +58,24 @@ async function childTypesOf(
 export async function prepareRecords(
   db: Reader,
   records: readonly SyncRecord[],
+  checkpoint: Checkpoint = NOOP_CHECKPOINT,
 ): Promise<Commit> {
+  const rows = await mapInChunks(
+    records,
+    scaleProgress(checkpoint, 0, 0.3),
+    record => [
+      record.id,
+      record.type,
+      Number(isDeleted(record)),
+      parentIdOf(record),
+      JSON.stringify(record.data),
+      JSON.stringify(record.at),
+    ],
+  );
   const commit: Commit = {
     statements: insertRows(
       'INSERT OR REPLACE INTO records (id, type, deleted, parent_id, data, at)',
-      records.map(record => [
-        record.id,
-        record.type,
-        Number(isDeleted(record)),
-        parentIdOf(record),
-        JSON.stringify(record.data),
-        JSON.stringify(record.at),
-      ]),
+      rows,
     ),
     topics: await childTypesOf(db, records),
   };
@@ -70,7 +83,11 @@ export async function prepareRecords(
     if (isRecordType(type)) {
       commit.topics.push(type);
       commit.statements = commit.statements.concat(
-        (await INDEXERS[type]?.(db, ofType)) ?? [],
+        (await INDEXERS[type]?.(
+          db,
+          ofType,
+          scaleProgress(checkpoint, 0.3, 1),
+        )) ?? [],
       );
     }
   }

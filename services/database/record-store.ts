@@ -1,3 +1,9 @@
+import {
+  mapInChunks,
+  NOOP_CHECKPOINT,
+  type Checkpoint,
+  scaleProgress,
+} from '../../models/job';
 import {PROFILE_ID, type Profile} from '../../models/profile';
 import {applyEdit, type Edit} from '../../models/sync/edits';
 import {fromFields} from '../../models/sync/fields';
@@ -23,8 +29,12 @@ export interface RecordStore {
     parentIds: readonly string[],
   ): Promise<Array<EntityOf<Type>>>;
   profile(): Promise<Profile>;
-  /** Saves every edit, and the local values with them, or nothing. */
-  save(edits: readonly Edit[], localValues?: LocalValues): Promise<void>;
+  /** Saves every edit, and the local values with them, or nothing. `checkpoint` is awaited only before the commit. */
+  save(
+    edits: readonly Edit[],
+    localValues?: LocalValues,
+    checkpoint?: Checkpoint,
+  ): Promise<void>;
 }
 
 interface Row {
@@ -80,7 +90,7 @@ export function createRecordStore(
       );
     },
 
-    save: (edits, localValues = {}) =>
+    save: (edits, localValues = {}, checkpoint = NOOP_CHECKPOINT) =>
       db.write(async () => {
         const stored = await loadRecords(
           db,
@@ -88,7 +98,7 @@ export function createRecordStore(
         );
         const edited = new Map<string, SyncRecord>();
         const time = now();
-        for (const edit of edits) {
+        await mapInChunks(edits, scaleProgress(checkpoint, 0, 0.4), edit => {
           const record = applyEdit(
             edited.get(edit.id) ?? stored.get(edit.id),
             edit,
@@ -97,8 +107,13 @@ export function createRecordStore(
           if (record) {
             edited.set(record.id, record);
           }
-        }
-        const records = await prepareRecords(db, [...edited.values()]);
+        });
+        const records = await prepareRecords(
+          db,
+          [...edited.values()],
+          scaleProgress(checkpoint, 0.4, 1),
+        );
+        await checkpoint(1);
         const local = setLocalValues(localValues);
         // Replacing the row gives it a new revision and clears any refusal.
         const outbox = insertRows(

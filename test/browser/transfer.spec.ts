@@ -246,3 +246,29 @@ test('a long file shows progress and can be cancelled', async ({
   await button(page, 'Cancel').dispatchEvent('click');
   await expect(button(page, 'Choose a file')).toBeEnabled();
 });
+
+test('a long save can be cancelled, which adds nothing and keeps the review', async ({
+  phone,
+  page,
+}) => {
+  const rows = Array.from(
+    {length: 10_000},
+    (_, day) => `${30_000 + day},18,45`,
+  );
+  await startImport(phone, onDisk(`Date,Depth,Minutes\n${rows.join('\n')}`));
+  await button(page, 'Review dives').click();
+  await button(page, 'Accept all ready').click();
+  // Pressed from inside the page, as a fast machine would finish the save first.
+  await button(page, 'Add 10,000 dives').evaluate(addButton => {
+    new MutationObserver(() =>
+      [...document.querySelectorAll('button')]
+        .find(({textContent}) => textContent === 'Cancel')
+        ?.click(),
+    ).observe(document.body, {childList: true, subtree: true});
+    addButton.click();
+  });
+  await expect(button(page, 'Back')).toBeEnabled();
+  await expect(button(page, 'Add 10,000 dives')).toBeEnabled();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  expect(await logged(phone)).toEqual([]);
+});

@@ -872,6 +872,8 @@ export const de: Translation = {
     noDate: 'Kein Datum',
     reading: 'Datei wird gelesen',
     checking: 'Tauchgänge werden geprüft',
+    adding: 'Tauchgänge werden hinzugefügt',
+    writing: 'Dateien werden erstellt',
     columns: {
       title: 'Spalten prüfen',
       backup:

@@ -851,6 +851,8 @@ export const en = {
     noDate: 'No date',
     reading: 'Reading the file',
     checking: 'Checking the dives',
+    adding: 'Adding the dives',
+    writing: 'Writing the files',
     columns: {
       title: 'Check the columns',
       backup:

@@ -870,6 +870,8 @@ export const es: Translation = {
     noDate: 'Sin fecha',
     reading: 'Leyendo el archivo',
     checking: 'Comprobando las inmersiones',
+    adding: 'Añadiendo las inmersiones',
+    writing: 'Creando los archivos',
     columns: {
       title: 'Revisa las columnas',
       backup:

@@ -868,6 +868,8 @@ export const fr: Translation = {
     noDate: 'Sans date',
     reading: 'Lecture du fichier',
     checking: 'Vérification des plongées',
+    adding: 'Ajout des plongées',
+    writing: 'Création des fichiers',
     columns: {
       title: 'Vérifier les colonnes',
       backup:

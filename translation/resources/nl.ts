@@ -867,6 +867,8 @@ export const nl: Translation = {
     noDate: 'Geen datum',
     reading: 'Bestand lezen',
     checking: 'Duiken controleren',
+    adding: 'Duiken toevoegen',
+    writing: 'Bestanden maken',
     columns: {
       title: 'Kolommen nakijken',
       backup:

@@ -919,6 +919,8 @@ export const pl: Translation = {
     noDate: 'Brak daty',
     reading: 'Odczytywanie pliku',
     checking: 'Sprawdzanie nurkowań',
+    adding: 'Dodawanie nurkowań',
+    writing: 'Tworzenie plików',
     columns: {
       title: 'Sprawdź kolumny',
       backup:

@@ -912,6 +912,8 @@ export const ru: Translation = {
     noDate: 'Без даты',
     reading: 'Читаем файл',
     checking: 'Проверяем дайвы',
+    adding: 'Добавляем дайвы',
+    writing: 'Создаём файлы',
     columns: {
       title: 'Проверьте столбцы',
       backup:

@@ -1,4 +1,5 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {CancellationError} from '../../../models/job';
 
 export type SavePhase = 'editing' | 'saving' | 'failed' | 'saved';
 
@@ -26,9 +27,9 @@ export function useSaving(
     try {
       await save();
       setPhase('saved');
-    } catch {
+    } catch (error) {
       hasStarted.current = false;
-      setPhase('failed');
+      setPhase(error instanceof CancellationError ? 'editing' : 'failed');
     }
   }
 

@@ -1,14 +1,14 @@
-import {inSlices} from '../../../models/import/job';
 import {firstNumbered} from '../../../models/import/review';
+import {CancellationError} from '../../../models/job';
 import {PROFILE_ID} from '../../../models/profile';
+import {makeExport} from '../../../services/export-service';
 import {
-  runJob,
   saveAccepted,
   suggestPriorDives,
 } from '../../../services/import-service';
 import {newDive, openTestData} from '../../support/local-data';
 import {importInto, logbookOf, reviewFor} from './importing';
-import {fixture} from './reading';
+import {fixture, TODAY} from './reading';
 
 const NEWEST_FIRST = `Dive,Date,Site,Depth,Duration
 43,2024-05-02,Wall,20,40
@@ -92,14 +92,65 @@ test.each([
   },
 );
 
-test('a long job reports its progress and stops when cancelled', async () => {
-  const controller = new AbortController();
-  const shares = [];
-  let visited = 0;
-  const onProgress = share => shares.push(share) === 2 && controller.abort();
-  const job = inSlices(Array(1000).fill(0), [0, 1], () => visited++);
-  expect(
-    await runJob(job, {signal: controller.signal, onProgress}, () => visited),
-  ).toBeNull();
-  expect({shares, visited}).toEqual({shares: [0.2, 0.4], visited: 400});
+describe('a chunked save', () => {
+  const DIVE_COUNT = 450;
+  const SINGLE_DAY_CSV = [
+    'Date,Depth,Duration',
+    ...Array.from(
+      {length: DIVE_COUNT},
+      (_, index) => `2024-05-01,18,${index + 1}`,
+    ),
+  ].join('\n');
+
+  test('reports increasing progress that ends at 1', async () => {
+    const checkpoint = jest.fn();
+    await saveAccepted(data, await reviewFor(data, SINGLE_DAY_CSV), checkpoint);
+    const values = checkpoint.mock.calls.flat();
+    expect(values.length).toBeGreaterThan(10);
+    expect(values).toEqual([...values].sort((a, b) => a - b));
+    expect(values.indexOf(1)).toBe(values.length - 1);
+  });
+
+  test('preserves the order of a day across chunks', async () => {
+    await importInto(data, SINGLE_DAY_CSV);
+    expect(
+      await data.db.query(
+        'SELECT COUNT(*) AS count FROM dives WHERE bottom_time_min = day_order + 1',
+      ),
+    ).toEqual([{count: DIVE_COUNT}]);
+  });
+});
+
+describe('cancellation', () => {
+  function cancelAtProgress(threshold) {
+    return async progress => {
+      if (progress >= threshold) {
+        throw new CancellationError();
+      }
+    };
+  }
+
+  test.each([0, 0.5, 1])('at progress %d saves nothing', async progress => {
+    const review = await reviewFor(data, NEWEST_FIRST);
+    await expect(
+      saveAccepted(data, review, cancelAtProgress(progress)),
+    ).rejects.toThrow(CancellationError);
+    expect(await data.db.query('SELECT id FROM records')).toEqual([]);
+  });
+
+  test('does not block a retry', async () => {
+    const review = await reviewFor(data, NEWEST_FIRST);
+    await expect(
+      saveAccepted(data, review, cancelAtProgress(0.5)),
+    ).rejects.toThrow(CancellationError);
+    await saveAccepted(data, review);
+    expect(await logbookOf(data)).toHaveLength(3);
+  });
+
+  test('aborts an export', async () => {
+    await importInto(data, NEWEST_FIRST);
+    await expect(makeExport(data, TODAY, cancelAtProgress(0))).rejects.toThrow(
+      CancellationError,
+    );
+  });
 });

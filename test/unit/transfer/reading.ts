@@ -1,9 +1,9 @@
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {statusOf} from '../../../models/import/candidate';
-import {finish} from '../../../models/import/job';
 import {openQuestions} from '../../../models/import/mapping';
 import {openFile, readDives} from '../../../models/import/reader';
+import {runJobSync} from '../../../models/job';
 
 export const TODAY = '2026-12-11';
 
@@ -12,11 +12,11 @@ export function fixture(path) {
 }
 
 export function open(text, {units = 'metric', anyTable = false} = {}) {
-  return finish(openFile(text, units, {anyTable}));
+  return runJobSync(openFile(text, units, {anyTable}));
 }
 
 export function readOpened(file, logbook = []) {
-  const result = finish(readDives(file, logbook, TODAY));
+  const result = runJobSync(readDives(file, logbook, TODAY));
   return {
     ...result,
     questions: openQuestions(file.mapping),
