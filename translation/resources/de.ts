@@ -400,7 +400,7 @@ export const de: Translation = {
       steelTank: 'Stahlflasche',
       largeAluminiumTank: 'Aluflasche ab 12 Liter',
     },
-    rounded: 'Gerundet, nie unter null',
+    rounded: 'Auf halbe Kilo gerundet, nie unter null',
     personal: 'Laut Logbuch, für diese Ausrüstung',
     personalHint_one:
       'Die {{lead}} laut Logbuch sind dein Blei aus {{count}} Tauchgang der letzten Zeit, umgerechnet auf Anzug, Flasche und Wasser.',
@@ -512,6 +512,8 @@ export const de: Translation = {
         'In deinen {{thickness}} könnte dir kalt werden. Empfohlen: {{suit}}',
       suited: 'Empfohlener Anzug: {{suit}}',
       suitedWithLead: 'Empfohlener Anzug: {{suit}}. Starte mit {{lead}} Blei',
+      suitedWithPersonalLead:
+        'Empfohlener Anzug: {{suit}}. Starte laut Logbuch mit {{lead}} Blei',
       noName: 'Für die Unterlagen fehlt dein Name',
       noBirthDate: 'Für die Unterlagen fehlt dein Geburtsdatum',
       noNameOrBirthDate: 'Für die Unterlagen fehlen Name und Geburtsdatum',

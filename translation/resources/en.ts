@@ -385,7 +385,7 @@ export const en = {
       steelTank: 'Steel tank',
       largeAluminiumTank: 'Aluminium tank of 12 L or more',
     },
-    rounded: 'Rounded, never below zero',
+    rounded: 'Rounded to half a kilo, never below zero',
     personal: 'From your log, for this kit',
     personalHint_one:
       'The {{lead}} from your log is what you wore on {{count}} recent dive, adjusted for this suit, tank and water.',
@@ -495,6 +495,8 @@ export const en = {
       suitTooThin: 'Your {{thickness}} suit may be cold. Suggested: {{suit}}',
       suited: 'Suggested suit: {{suit}}',
       suitedWithLead: 'Suggested suit: {{suit}}. Start with {{lead}}',
+      suitedWithPersonalLead:
+        'Suggested suit: {{suit}}. From your log, start with {{lead}}',
       noName: 'The paperwork needs your name',
       noBirthDate: 'The paperwork needs your birth date',
       noNameOrBirthDate: 'The paperwork needs your name and birth date',

@@ -399,7 +399,7 @@ export const es: Translation = {
       steelTank: 'Botella de acero',
       largeAluminiumTank: 'Botella de aluminio de 12 L o más',
     },
-    rounded: 'Redondeado, nunca negativo',
+    rounded: 'Redondeado a medio kilo, nunca negativo',
     personal: 'Según tu diario, con este equipo',
     personalHint_one:
       'La cifra de tu diario, {{lead}}, es lo que llevaste en {{count}} inmersión reciente, ajustado a este traje, botella y agua.',
@@ -512,6 +512,8 @@ export const es: Translation = {
         'Con tu traje de {{thickness}} puedes pasar frío. Sugerido: {{suit}}',
       suited: 'Traje sugerido: {{suit}}',
       suitedWithLead: 'Traje sugerido: {{suit}}. Empieza con {{lead}}',
+      suitedWithPersonalLead:
+        'Traje sugerido: {{suit}}. Según tu diario, empieza con {{lead}}',
       noName: 'Falta tu nombre para los papeles',
       noBirthDate: 'Falta tu fecha de nacimiento para los papeles',
       noNameOrBirthDate:

@@ -398,7 +398,7 @@ export const fr: Translation = {
       steelTank: 'Bloc acier',
       largeAluminiumTank: 'Bloc alu de 12 L ou plus',
     },
-    rounded: 'Arrondi, jamais négatif',
+    rounded: 'Arrondi au demi-kilo, jamais négatif',
     personal: 'Selon le carnet, pour ce matériel',
     personalHint_one:
       'Le chiffre tiré du carnet, {{lead}}, est votre lestage sur {{count}} plongée récente, ajusté à cette combinaison, ce bloc et cette eau.',
@@ -509,6 +509,8 @@ export const fr: Translation = {
         'Vous risquez d’avoir froid en {{thickness}}. Conseil : {{suit}}',
       suited: 'Combi conseillée : {{suit}}',
       suitedWithLead: 'Combi conseillée : {{suit}}. Commencez avec {{lead}}',
+      suitedWithPersonalLead:
+        'Combi conseillée : {{suit}}. Selon le carnet, commencez avec {{lead}}',
       noName: 'Il manque votre nom au dossier',
       noBirthDate: 'Il manque votre date de naissance au dossier',
       noNameOrBirthDate:

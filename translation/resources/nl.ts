@@ -397,7 +397,7 @@ export const nl: Translation = {
       steelTank: 'Stalen fles',
       largeAluminiumTank: 'Aluminium fles van 12 L of meer',
     },
-    rounded: 'Afgerond, nooit onder nul',
+    rounded: 'Afgerond op een halve kilo, nooit onder nul',
     personal: 'Uit je logboek, voor deze set',
     personalHint_one:
       'De {{lead}} uit je logboek is wat je bij {{count}} recente duik droeg, omgerekend naar dit pak, deze fles en dit water.',
@@ -509,6 +509,8 @@ export const nl: Translation = {
         'Je pak van {{thickness}} kan te koud zijn. Advies: {{suit}}',
       suited: 'Pakadvies: {{suit}}',
       suitedWithLead: 'Pakadvies: {{suit}}. Begin met {{lead}}',
+      suitedWithPersonalLead:
+        'Pakadvies: {{suit}}. Begin volgens je logboek met {{lead}}',
       noName: 'Voor de papieren is je naam nodig',
       noBirthDate: 'Voor de papieren is je geboortedatum nodig',
       noNameOrBirthDate: 'Voor de papieren zijn je naam en geboortedatum nodig',

@@ -416,7 +416,7 @@ export const pl: Translation = {
       steelTank: 'Butla stalowa',
       largeAluminiumTank: 'Butla aluminiowa od 12 litrów',
     },
-    rounded: 'Po zaokrągleniu, nie poniżej zera',
+    rounded: 'Po zaokrągleniu do pół kilo, nie poniżej zera',
     personal: 'Z logbooka, dla tego zestawu',
     personalHint_one:
       '{{lead}} z logbooka to Twój balast z {{count}} ostatniego nurkowania, przeliczony na ten skafander, butlę i wodę.',
@@ -542,6 +542,8 @@ export const pl: Translation = {
       suited: 'Zalecany skafander: {{suit}}',
       suitedWithLead:
         'Zalecany skafander: {{suit}}. Zacznij od {{lead}} balastu',
+      suitedWithPersonalLead:
+        'Zalecany skafander: {{suit}}. Według logbooka zacznij od {{lead}} balastu',
       noName: 'W formularzu brakuje imienia i nazwiska',
       noBirthDate: 'W formularzu brakuje daty urodzenia',
       noNameOrBirthDate:

@@ -412,7 +412,7 @@ export const ru: Translation = {
       steelTank: 'Стальной баллон',
       largeAluminiumTank: 'Алюминиевый баллон от 12 л',
     },
-    rounded: 'С округлением, не ниже нуля',
+    rounded: 'С округлением до 0,5 кг, не ниже нуля',
     personal: 'По логбуку, для этого комплекта',
     personalHint_one:
       '{{lead}} по логбуку — это ваш груз в {{count}} недавнем дайве с поправкой на этот костюм, баллон и воду.',
@@ -537,6 +537,8 @@ export const ru: Translation = {
         'В вашем костюме {{thickness}} можно замёрзнуть. Совет: {{suit}}',
       suited: 'Советуем костюм: {{suit}}',
       suitedWithLead: 'Советуем костюм: {{suit}}. Начните с груза {{lead}}',
+      suitedWithPersonalLead:
+        'Советуем костюм: {{suit}}. Судя по логбуку, начните с груза {{lead}}',
       noName: 'Для анкеты нужно ваше имя',
       noBirthDate: 'Для анкеты нужна дата рождения',
       noNameOrBirthDate: 'Для анкеты нужны имя и дата рождения',
