@@ -2,7 +2,13 @@ import type {ServerContext} from './context';
 import {query} from './database';
 import {eraseDeleted} from './sync/erasure';
 
-const EXPIRING_TABLES = ['sign_in_codes', 'access_tokens', 'sign_ins'];
+const EXPIRING_TABLES = [
+  'sign_in_codes',
+  'access_tokens',
+  'refresh_tokens',
+  'sign_ins',
+  'anchors',
+];
 
 /** Clears out what has expired. Any number of processes may sweep at once. */
 export async function sweep(context: ServerContext): Promise<void> {

@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import type {PoolClient} from 'pg';
 import {query, type Queryable} from '../database';
 import {ApiError} from '../errors';
@@ -58,32 +57,4 @@ export async function lockAccount(
       [id],
     ),
   );
-}
-
-/** Marks a commit to the locked account, so that a device can tell if a restore undoes it. */
-export async function saveUnderNewAnchor(
-  db: PoolClient,
-  account: Account,
-): Promise<Account> {
-  const anchor = randomUUID();
-  await query(
-    db,
-    `WITH known AS (INSERT INTO anchors (account_id, anchor) VALUES ($1, $2))
-     UPDATE accounts SET anchor = $2, version = $3, record_count = $4 WHERE id = $1`,
-    [account.id, anchor, account.version, account.recordCount],
-  );
-  return {...account, anchor};
-}
-
-export async function hasAnchor(
-  db: Queryable,
-  accountId: string,
-  anchor: string,
-): Promise<boolean> {
-  const rows = await query(
-    db,
-    'SELECT 1 FROM anchors WHERE account_id = $1 AND anchor = $2',
-    [accountId, anchor],
-  );
-  return rows.length > 0;
 }

@@ -31,8 +31,9 @@ async function grant(
        VALUES ($1, $2, $3, $4)
        ON CONFLICT (id) DO UPDATE SET generation = $3, expires_at = $4
      ), refresh AS (
-       INSERT INTO refresh_tokens (digest, sign_in_id, generation)
-       VALUES ($5, $1, $3) ON CONFLICT DO NOTHING
+       INSERT INTO refresh_tokens (digest, sign_in_id, generation, expires_at)
+       VALUES ($5, $1, $3, $4)
+       ON CONFLICT (digest) DO UPDATE SET expires_at = $4
      )
      INSERT INTO access_tokens (digest, sign_in_id, account_id, expires_at)
      VALUES ($6, $1, $2, $7)`,
@@ -77,27 +78,35 @@ export async function signOut(
 /**
  * Rotates the refresh token. The successor is derived from it, so a phone that
  * lost the answer gets the same one again. Anything older than that has been
- * copied, and ends the sign-in.
+ * copied, and ends the sign-in, until the sweep deletes its digest
+ * `refreshIdleMs` after its last use.
  */
 export async function refresh(
   context: ServerContext,
   refreshToken: string,
 ): Promise<Grant> {
-  const {pool, secret, now} = context;
+  const {pool, secret, limits, now} = context;
+  const tokenDigest = digest(secret, 'token', refreshToken);
   const renewed = await transaction(pool, async db => {
     const [next] = await query<SignIn>(
       db,
       `SELECT id, account_id AS "accountId", token.generation + 1 AS generation
        FROM refresh_tokens token JOIN sign_ins ON id = sign_in_id
-       WHERE digest = $1 AND expires_at > $2
+       WHERE digest = $1 AND sign_ins.expires_at > $2
          AND token.generation >= sign_ins.generation - 1
        FOR UPDATE OF sign_ins`,
-      [digest(secret, 'token', refreshToken), new Date(now())],
+      [tokenDigest, new Date(now())],
     );
-    return (
-      next &&
-      grant(context, db, next, digest(secret, 'successor', refreshToken))
+    if (!next) {
+      return null;
+    }
+    // A device that loses this response retries with the same token.
+    await query(
+      db,
+      'UPDATE refresh_tokens SET expires_at = $2 WHERE digest = $1',
+      [tokenDigest, new Date(now() + limits.refreshIdleMs)],
     );
+    return grant(context, db, next, digest(secret, 'successor', refreshToken));
   });
   if (!renewed) {
     await signOut(context, refreshToken);

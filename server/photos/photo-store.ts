@@ -2,7 +2,8 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import type {PoolClient} from 'pg';
-import {lockAccount, saveUnderNewAnchor} from '../accounts/accounts';
+import {lockAccount} from '../accounts/accounts';
+import {saveUnderNewAnchor} from '../accounts/anchors';
 import type {ServerContext} from '../context';
 import {query, transaction} from '../database';
 import {ApiError} from '../errors';
@@ -14,13 +15,13 @@ export function photoNotFound(): ApiError {
 }
 
 function keepFile(
-  {pool, photoDirectory, limits}: ServerContext,
+  {pool, photoDirectory, limits, now}: ServerContext,
   accountId: string,
   id: string,
   {file, format, bytes}: {file: string; format: string; bytes: number},
 ): Promise<void> {
   return transaction(pool, async db => {
-    await saveUnderNewAnchor(db, await lockAccount(db, accountId));
+    await saveUnderNewAnchor(db, await lockAccount(db, accountId), now());
     const [photo] = await query<{otherBytes: number}>(
       db,
       `SELECT (

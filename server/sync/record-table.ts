@@ -1,6 +1,7 @@
 import type {PoolClient} from 'pg';
 import {isDeleted, parentIdOf} from '../../models/sync/fields';
-import {type Account, saveUnderNewAnchor} from '../accounts/accounts';
+import type {Account} from '../accounts/accounts';
+import {saveUnderNewAnchor} from '../accounts/anchors';
 import {query, type Queryable} from '../database';
 import type {Limits} from '../limits';
 import type {EncodedRecord, StoredRecord} from './push-plan';
@@ -75,11 +76,12 @@ export async function writeRecords(
       records.map(({record}) => isDeleted(record)),
     ],
   );
-  return saveUnderNewAnchor(db, {
+  const updatedAccount = {
     ...account,
     version: account.version + records.length,
     recordCount: account.recordCount + addedCount,
-  });
+  };
+  return saveUnderNewAnchor(db, updatedAccount, now);
 }
 
 /** The first page of `wanted`, leaving out `skipped`. */

@@ -1,5 +1,6 @@
 import type {Refusal, SyncPage, SyncReset} from '../../models/sync/protocol';
-import {type Account, hasAnchor, lockAccount} from '../accounts/accounts';
+import {type Account, lockAccount} from '../accounts/accounts';
+import {hasAnchor} from '../accounts/anchors';
 import type {ServerContext} from '../context';
 import {transaction} from '../database';
 import {planPush, readChanges} from './push-plan';
@@ -30,9 +31,7 @@ async function sharesHistory(
 ): Promise<boolean> {
   return (
     cursor <= account.version &&
-    (anchor === null ||
-      anchor === account.anchor ||
-      hasAnchor(pool, account.id, anchor))
+    (anchor === null || hasAnchor(pool, account, anchor))
   );
 }
 

@@ -1,6 +1,6 @@
 import * as merge from '../../models/sync/merge';
 import * as recordTypes from '../../models/sync/record-types';
-import * as accounts from '../../server/accounts/accounts';
+import * as anchors from '../../server/accounts/anchors';
 import * as storage from '../../services/session/account-storage';
 import * as acknowledging from '../../services/sync/acknowledge';
 import * as outgoing from '../../services/sync/outgoing';
@@ -124,7 +124,7 @@ const RULES = [
     rule: 'checking the anchor',
     seed: 1,
     failure: /^Not converged/,
-    takeOut: () => replace(accounts, 'hasAnchor', async () => true),
+    takeOut: () => replace(anchors, 'hasAnchor', async () => true),
   },
   {
     rule: 'sending everything again after a reset',

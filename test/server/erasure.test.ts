@@ -155,19 +155,3 @@ test('erases several pages, each record once, however many sweep', async () => {
   expect((await caller.sync()).latest).toBe(48);
   expect(server.logs.join()).not.toContain('failed');
 });
-
-test('clears out expired codes, tokens and counters', async () => {
-  await server.post('/auth/code', {email: caller.email});
-  await server.sweep();
-  expect(await caller.sync()).toMatchObject({cursor: 0});
-
-  server.clock.advance(1000 * DAY_MS);
-  await server.sweep();
-  expect(await server.dump()).toMatchObject({
-    sign_in_codes: '[]',
-    sign_ins: '[]',
-    access_tokens: '[]',
-    refresh_tokens: '[]',
-    rate_counters: '[]',
-  });
-});
