@@ -122,20 +122,23 @@ export function createSessionService({
     await change().finally(restore);
   }
 
-  async function clearPhone(email: string): Promise<void> {
-    await eraseStorage(adapters, email);
+  async function clearPhone(email: string | undefined): Promise<void> {
+    if (email) {
+      await eraseStorage(adapters, email);
+    }
     await notifier.cancelAll();
     await forgetSignIn(secrets);
   }
 
-  async function revokeAndClear(): Promise<void> {
-    const saved = await readSignIn(secrets);
+  async function signOut(): Promise<void> {
+    // Signing out is the only way to remove an unreadable keychain entry.
+    const saved = await readSignIn(secrets).catch(() => null);
+    const email = opened?.account.email ?? saved?.email;
+    // Local data goes first, as the app may be killed during the request.
+    await whileClosed(() => clearPhone(email));
     if (saved?.grant) {
-      // Offline, the tokens are only forgotten, and lapse on the server unused.
+      // Offline, the tokens are not revoked, and expire on the server unused.
       await revokeGrant(apiUrl, saved.grant).catch(() => {});
-    }
-    if (saved) {
-      await clearPhone(saved.email);
     }
   }
 
@@ -173,7 +176,7 @@ export function createSessionService({
           : whileClosed(() => eraseStorage(adapters, account.email)),
       ),
 
-    signOut: () => inTurn(() => whileClosed(revokeAndClear)),
+    signOut: () => inTurn(signOut),
 
     deleteAccount: () =>
       withOpened(async ({account}) => {

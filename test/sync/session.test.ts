@@ -142,6 +142,47 @@ describe('signing out', () => {
     expect([a.state, leftOn(a)]).toEqual([SIGNED_OUT, []]);
   });
 
+  test('clears the phone before it waits for the server', async () => {
+    const {a, dive} = fixture;
+    await a.addPhoto(dive);
+    let stateDuringRequest;
+    a.link.route = call => {
+      stateDuringRequest = [a.state, leftOn(a)];
+      return call.forward();
+    };
+    await a.session.signOut();
+    expect(stateDuringRequest).toEqual([SIGNED_OUT, []]);
+  });
+
+  test('that cannot erase the database leaves a working sign-in', async () => {
+    const {a} = fixture;
+    jest
+      .spyOn(a.adapters.databases, 'remove')
+      .mockRejectedValueOnce(new Error('Locked'));
+    await expect(a.session.signOut()).rejects.toThrow('Locked');
+    expect(await a.trySync()).toBe(true);
+  });
+
+  test('clears an open account although the keychain cannot be read', async () => {
+    const {a} = fixture;
+    a.disk.secrets.set('signIn', 'not JSON');
+    await a.session.signOut();
+    expect([a.state, leftOn(a)]).toEqual([SIGNED_OUT, []]);
+  });
+
+  test('recovers from a start with an unreadable keychain, and keeps unsynced edits', async () => {
+    const {a} = fixture;
+    const {email} = a.account;
+    await edit(a, {notes: 'Unsynced'});
+    a.disk.secrets.set('signIn', 'not JSON');
+    await a.restart();
+    expect(a.state.phase).toBe('failed');
+
+    await a.session.signOut();
+    await a.signIn(email);
+    expect(await diveOn(a)).toMatchObject({notes: 'Unsynced'});
+  });
+
   test.each(['/sync', '/auth/refresh', '/photos/'])(
     'while %s answers leaves nothing behind',
     async path => {
