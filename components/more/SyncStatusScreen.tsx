@@ -3,6 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAccount, useAppSelector} from '../../store/hooks';
+import {Banner} from '../generic/Banner';
 import {Button} from '../generic/Button';
 import {useFormat} from '../generic/hooks/use-format';
 import {IconTile} from '../generic/IconTile';
@@ -23,7 +24,7 @@ export function SyncStatusScreen(): ReactElement {
   const {isOnline, isSyncing, lastSyncedAt} = useAppSelector(
     state => state.sync,
   );
-  const {icon, tone, headline, queue} = useSyncSummary();
+  const {icon, tone, headline, queue, isStorageFull} = useSyncSummary();
   const waiting = queue ? describeWaiting(t, queue) : [];
   return (
     <Screen>
@@ -67,6 +68,9 @@ export function SyncStatusScreen(): ReactElement {
             />
           ))}
         </Section>
+      )}
+      {isStorageFull && (
+        <Banner tone="red" message={t('more.sync.photoStorageFull')} />
       )}
     </Screen>
   );

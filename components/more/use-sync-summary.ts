@@ -4,6 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
+import {isPhotoStorageFull} from '../../services/photos/photo-uploads';
 import {
   type QueueStatus,
   readQueueStatus,
@@ -28,14 +29,15 @@ const STATES = {
   synced: {icon: CloudCheck, tone: 'green'},
 } satisfies Record<string, Look>;
 
-function stateOf(
+function getSyncState(
   sync: RootState['sync'],
   queue: QueueStatus | undefined,
+  isStorageFull: boolean,
 ): keyof typeof STATES {
   if (sync.isSyncing || !queue) {
     return 'syncing';
   }
-  if (queue.refusedCount > 0) {
+  if (queue.refusedCount > 0 || isStorageFull) {
     return 'refused';
   }
   if (!sync.isOnline) {
@@ -50,6 +52,7 @@ function stateOf(
 export function useSyncSummary(): Look & {
   headline: string;
   queue: QueueStatus | undefined;
+  isStorageFull: boolean;
 } {
   const {t} = useTranslation();
   const sync = useAppSelector(root => root.sync);
@@ -58,6 +61,17 @@ export function useSyncSummary(): Look & {
     topics: ['outbox', 'photoFile'],
     read: readQueueStatus,
   });
-  const state = stateOf(sync, queue);
-  return {...STATES[state], headline: t(`more.sync.states.${state}`), queue};
+  const isStorageFull =
+    useLiveQuery({
+      key: ['photoStorageFull'],
+      topics: ['photo', 'photoFile'],
+      read: ({db}) => isPhotoStorageFull(db),
+    }) ?? false;
+  const state = getSyncState(sync, queue, isStorageFull);
+  return {
+    ...STATES[state],
+    headline: t(`more.sync.states.${state}`),
+    queue,
+    isStorageFull,
+  };
 }

@@ -1,12 +1,9 @@
 import {backoffMs, RETRY_DELAY_MS} from '../../models/sync/backoff';
 import {isApiError} from '../backend/api-error';
+import {readLocalValue, setLocalValues} from '../database/local-values';
 import {queryRow, type Reader} from '../database/sql';
-import {
-  pathOf,
-  type PhotoFiles,
-  type UploadState,
-  writePhotoRow,
-} from './photo-files';
+import type {Statement} from '../ports';
+import {pathOf, type PhotoFiles, type UploadState} from './photo-files';
 
 export const REQUEUE_PHOTOS =
   "UPDATE photo_files SET upload_state = 'pending', attempts = 0, retry_at = 0";
@@ -22,6 +19,8 @@ const READY = `${UNSENT} AND NOT EXISTS (
 /** Refusals of one photo, which say nothing about the next. */
 const OWN_FAULTS = ['not_found', 'too_large', 'unsupported_photo'] as const;
 
+const STORAGE_FULL_KEY = 'photoStorageFull';
+
 export interface UploadRound {
   uploadedAny: boolean;
   /** How soon to come back for the photos that are left, if any. */
@@ -33,12 +32,21 @@ interface Upload {
   attempts: number;
 }
 
+/** `refused` concerns one photo. After `storageFull` or `blocked`, the next would fail too. */
+type UploadOutcome = 'uploaded' | 'refused' | 'storageFull' | 'blocked';
+
 export async function countUnsentPhotos(db: Reader): Promise<number> {
   const {count} = await queryRow<{count: number}>(
     db,
     `SELECT COUNT(*) AS count FROM ${UNSENT}`,
   );
   return count;
+}
+
+/** Whether photos are unsent because the account has reached its photo quota. */
+export async function isPhotoStorageFull(db: Reader): Promise<boolean> {
+  const isFull = await readLocalValue<boolean>(db, STORAGE_FULL_KEY);
+  return isFull === true && (await countUnsentPhotos(db)) > 0;
 }
 
 /** A wait beyond the longest means that the clock was set back, so it counts as over. */
@@ -50,44 +58,67 @@ function readDue({db, now}: PhotoFiles): Promise<Upload[]> {
   );
 }
 
-async function upload(
+function classifyFailure(error: unknown): UploadOutcome {
+  if (isApiError(error, 'photo_storage_full')) {
+    return 'storageFull';
+  }
+  return OWN_FAULTS.some(code => isApiError(error, code))
+    ? 'refused'
+    : 'blocked';
+}
+
+/** Requeueing resets `attempts`, so the outcome of an upload that a server reset overtook is ignored. */
+function saveOutcome(
+  {db, now}: PhotoFiles,
+  {id, attempts}: Upload,
+  outcome: UploadOutcome,
+): Promise<void> {
+  const isUploaded = outcome === 'uploaded';
+  const state: UploadState = isUploaded ? 'uploaded' : 'failed';
+  const retryAt = isUploaded ? 0 : now() + backoffMs(attempts);
+  const statements: Statement[] = [
+    [
+      'UPDATE photo_files SET upload_state = ?, retry_at = ? WHERE id = ? AND attempts = ?',
+      [state, retryAt, id, attempts],
+    ],
+  ];
+  if (isUploaded || outcome === 'storageFull') {
+    statements.push(
+      ...setLocalValues({[STORAGE_FULL_KEY]: !isUploaded}).statements,
+    );
+  }
+  return db.write(() => ({statements, topics: ['photoFile']}));
+}
+
+/** `attempts` includes this one. */
+async function uploadPhoto(
   photos: PhotoFiles,
   {id, attempts}: Upload,
-): Promise<'uploaded' | 'refused' | 'blocked'> {
-  const attempt = attempts + 1;
-  // Requeueing clears this count, so an upload that a server reset overtook settles nothing.
+): Promise<UploadOutcome> {
   await photos.db.write(() => ({
     statements: [
-      ['UPDATE photo_files SET attempts = ? WHERE id = ?', [attempt, id]],
+      ['UPDATE photo_files SET attempts = ? WHERE id = ?', [attempts, id]],
     ],
     topics: [],
   }));
-  const settle = (state: UploadState, retryAt: number): Promise<void> =>
-    writePhotoRow(
-      photos,
-      'UPDATE photo_files SET upload_state = ?, retry_at = ? WHERE id = ? AND attempts = ?',
-      [state, retryAt, id, attempt],
-    );
-
-  try {
-    await photos.remote.upload(id, pathOf(photos, id));
-  } catch (error) {
-    await settle('failed', photos.now() + backoffMs(attempt));
-    return OWN_FAULTS.some(code => isApiError(error, code))
-      ? 'refused'
-      : 'blocked';
-  }
-  await settle('uploaded', 0);
-  return 'uploaded';
+  const outcome = await photos.remote
+    .upload(id, pathOf(photos, id))
+    .then((): UploadOutcome => 'uploaded', classifyFailure);
+  await saveOutcome(photos, {id, attempts}, outcome);
+  return outcome;
 }
 
 export async function uploadDuePhotos(
   photos: PhotoFiles,
 ): Promise<UploadRound> {
   let uploadedAny = false;
+  let minDelayMs = RETRY_DELAY_MS.first;
   for (const due of await readDue(photos)) {
-    const outcome = await upload(photos, due);
-    if (outcome === 'blocked') {
+    const attempts = due.attempts + 1;
+    const outcome = await uploadPhoto(photos, {id: due.id, attempts});
+    if (outcome === 'blocked' || outcome === 'storageFull') {
+      // The whole queue backs off. In a long one, some photo is always due.
+      minDelayMs = backoffMs(attempts);
       break;
     }
     uploadedAny ||= outcome === 'uploaded';
@@ -99,8 +130,6 @@ export async function uploadDuePhotos(
   return {
     uploadedAny,
     retryInMs:
-      retryAt === null
-        ? null
-        : Math.max(retryAt - photos.now(), RETRY_DELAY_MS.first),
+      retryAt === null ? null : Math.max(retryAt - photos.now(), minDelayMs),
   };
 }

@@ -122,6 +122,26 @@ test('signing out warns of a photo whose record synced but whose file did not', 
   expect(await phone.query('SELECT id FROM outbox')).toEqual([]);
 });
 
+test('sync status says when the account has no room for a photo', async ({
+  phone,
+  page,
+}) => {
+  const {press} = await openKit(phone, 'Log', [newDive()]);
+  await page.route('**/photos', route =>
+    route.fulfill({
+      status: 413,
+      json: {error: {code: 'photo_storage_full', message: 'Quota exceeded.'}},
+    }),
+  );
+  await addPhotoTo(phone, 'House Reef');
+  await phone.openTab('More');
+  await press('Sync Some changes were refused');
+
+  await expect(page.getByRole('alert')).toContainText(
+    'no room for more photos',
+  );
+});
+
 test('deleting the account needs its email and a connection, and leaves nothing', async ({
   phone,
 }) => {

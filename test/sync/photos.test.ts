@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import {DAY_MS} from '../../models/calendar';
+import {isPhotoStorageFull} from '../../services/photos/photo-uploads';
 import {creation, newDive} from '../support/local-data';
 import {deliver, FAULTS, isPush, isUpload} from '../support/test-link';
 import {syncAll} from '../support/test-phone';
@@ -97,6 +98,22 @@ describe('an upload', () => {
     expect(await a.account.photos.uploadStateOf(id)).toBe('failed');
   });
 
+  test('backs off as a queue, although other photos are due', async () => {
+    const {a, dive} = fixture;
+    await a.addPhoto(dive);
+    await a.addPhoto(dive);
+    await a.addPhoto(dive);
+    a.link.route = failUploads;
+    const delaysInSeconds = [];
+    for (let index = 0; index < 7; index++) {
+      await a.sync();
+      const {retryInMs} = a.account.sync.status();
+      delaysInSeconds.push(retryInMs / 1000);
+      later(retryInMs);
+    }
+    expect(delaysInSeconds).toEqual([5, 5, 5, 10, 10, 10, 20]);
+  });
+
   test.each([
     ['the retry icon', (phone, id) => phone.account.photos.retry(id)],
     [
@@ -170,6 +187,37 @@ describe('an upload', () => {
     await syncAll(a, b);
     expect(uploadCount(a)).toBe(2);
     expect(await b.account.photos.uriOf(id)).not.toBeNull();
+  });
+});
+
+describe('a full photo quota', () => {
+  let photoId: string;
+
+  beforeEach(async () => {
+    const {a, dive, server} = fixture;
+    server.limits.accountPhotoBytes = 1;
+    photoId = await a.addPhoto(dive);
+    await a.sync();
+  });
+
+  test('is reported, also after a restart', async () => {
+    const {a} = fixture;
+    await a.restart();
+    expect(await isPhotoStorageFull(a.account.db)).toBe(true);
+  });
+
+  test('is no longer reported once an upload succeeds', async () => {
+    const {a, dive, server} = fixture;
+    server.limits.accountPhotoBytes = 1_000_000;
+    await a.account.photos.retry(photoId);
+    await a.addPhoto(dive);
+    expect(await isPhotoStorageFull(a.account.db)).toBe(false);
+  });
+
+  test('is no longer reported once the unsent photo is deleted', async () => {
+    const {a} = fixture;
+    await a.save({type: 'photo', id: photoId, remove: true});
+    expect(await isPhotoStorageFull(a.account.db)).toBe(false);
   });
 });
 
