@@ -4,8 +4,8 @@ import {type ImportField, isMeasured, MEASURED_FIELDS} from './fields';
 import type {Guess} from './guess';
 import type {Header} from './headers';
 import {TIME_UNITS, type TimeUnit, TOO_MANY_HOURS} from './values/durations';
-import {SMALLEST_CUBIC_FEET} from './values/kit';
 import {readMeasure, readNumber, systemOf} from './values/numbers';
+import {SMALLEST_CUBIC_FEET} from './values/tanks';
 
 interface ColumnFacts {
   field: ImportField | null;

@@ -3,13 +3,10 @@ import {MAX_NOTES_LENGTH} from '../fields';
 import type {ReadDive} from './candidate';
 import type {ImportField} from './fields';
 import type {ColumnsByField, RowCells} from './row-cells';
-import {
-  readChoice,
-  readGas,
-  type Reading,
-  readSuit,
-  readTank,
-} from './values/kit';
+import {readChoice, type Reading} from './values/free-text';
+import {readGas} from './values/gases';
+import {readSuit} from './values/suits';
+import {readTank} from './values/tanks';
 import {comfortWord, leadFeelWord, waterWord} from './words/value-words';
 
 type Kit = Suit &

@@ -9,7 +9,7 @@ import type {Header} from './headers';
 import type {ColumnMapping, Mapping} from './mapping';
 import type {Row} from './rows';
 import type {Table} from './table';
-import {readChoice} from './values/kit';
+import {readChoice} from './values/free-text';
 import {readMeasure} from './values/numbers';
 import {unitSystemWord} from './words/value-words';
 

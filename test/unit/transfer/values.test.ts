@@ -115,6 +115,8 @@ test.each([
   ['Boots 5mm, 3mm wetsuit', 'full', 3, true],
   ['5mm, no hood', 'full', 5, true],
   ['dry, Northern Shell', 'drysuit', null, true],
+  ['no wetsuit', 'none', null, false],
+  ['3mm shorty + 5mm full', 'full', 5, true],
   ['Proteus 2', null, null, true],
   ['no idea', null, null, true],
 ])('the suit %s', (Suit, suitType, suitThicknessMm, isKept) => {
@@ -133,6 +135,11 @@ test.each([
   ['12L', null, 12],
   ['15 l Stahl', 'steel', 15],
   ['2x12', null, 24],
+  ['1x15', null, 15],
+  ['Steel 2 x 12', 'steel', 24],
+  ['12L x2', null, 24],
+  ['2 AL80', 'aluminium', 22.2],
+  ['300 bar 10 L', null, 10],
   ['D7', null, 14],
   ['alu', 'aluminium', null],
   ['AL40', 'aluminium', null],
@@ -155,9 +162,17 @@ test.each([
   [{Gas: 'Tx 18/45'}, 'Tx18/45'],
   [{Gas: '25/25'}, 'Tx25/25'],
   [{O2: '21', He: '35'}, 'Tx21/35'],
+  [{Gas: 'Air + EAN50'}, 'Air'],
   [{O2: '200'}, null],
 ])('the gas %j', (cells, gas) => {
   expect(readOne(cells).gas).toBe(gas);
+});
+
+test('a gas without a mix is kept in the notes', () => {
+  expect(readOne({O2: 'Trimix'})).toMatchObject({
+    gas: null,
+    notes: 'O2: Trimix',
+  });
 });
 
 test('choices are read where they are clear, and kept in the notes where not', () => {
