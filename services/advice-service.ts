@@ -53,7 +53,8 @@ function readByLead({db}: LocalData): Promise<Digest['byLead']> {
   );
 }
 
-function readRecent({db}: LocalData): Promise<LoggedDive[]> {
+/** The last `RECENT_DIVES` dives with a lead in each suit, newest first. */
+export function readRecentLeadDives({db}: LocalData): Promise<LoggedDive[]> {
   return db.query(
     `SELECT ${TEACHING_COLUMNS} FROM (
       SELECT DISTINCT ${SUIT.join()} FROM dives WHERE lead_kg IS NOT NULL
@@ -68,7 +69,7 @@ export async function readDigest(data: LocalData): Promise<Digest> {
   const [byTemperature, byLead, recent] = await Promise.all([
     readByTemperature(data, QUANTITIES.temperature),
     readByLead(data),
-    readRecent(data),
+    readRecentLeadDives(data),
   ]);
   return {byTemperature, byLead, recent};
 }

@@ -12,7 +12,11 @@ import type {
 } from '../models/trips/facts';
 import {splitTrips} from '../models/trips/timeline';
 import type {Trip} from '../models/trips/trip';
-import {readLoggedLead, readSuggestedStep} from './advice-service';
+import {
+  readLoggedLead,
+  readRecentLeadDives,
+  readSuggestedStep,
+} from './advice-service';
 import type {Topic} from './database/database';
 import type {LocalData} from './database/local-data';
 import {queryRow} from './database/sql';
@@ -64,10 +68,17 @@ async function readTripAdvice(
   waterTempC: number,
   {bodyWeightKg}: Profile,
 ): Promise<TripAdvice> {
-  const suggestedStep = await readSuggestedStep(data, waterTempC);
+  const [suggestedStep, recentDives] = await Promise.all([
+    readSuggestedStep(data, waterTempC),
+    readRecentLeadDives(data),
+  ]);
   return {
     suggestedStep,
-    ...adviseLead({...OPENING_INPUTS, bodyWeightKg}, suggestedStep, []),
+    ...adviseLead(
+      {...OPENING_INPUTS, bodyWeightKg},
+      suggestedStep,
+      recentDives,
+    ),
   };
 }
 

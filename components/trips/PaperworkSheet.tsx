@@ -1,6 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Language} from '../../models/language';
@@ -21,15 +21,21 @@ import {usePaperwork} from './use-paperwork';
 
 interface Props {
   facts: TripFacts;
+  language: Language;
+  onLanguageChange: (language: Language) => void;
   onClose: () => void;
 }
 
 /** Warns of what is red or blank, then shares the PDF either way. */
-export function PaperworkSheet({facts, onClose}: Props): ReactElement {
+export function PaperworkSheet({
+  facts,
+  language,
+  onLanguageChange,
+  onClose,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {shareSheet} = useAdapters();
-  const [language, setLanguage] = useState<Language>('en');
   const {
     data: paperwork,
     isFetching,
@@ -78,7 +84,7 @@ export function PaperworkSheet({facts, onClose}: Props): ReactElement {
         }
         options={LANGUAGE_OPTIONS}
         value={language}
-        onChange={setLanguage}
+        onChange={onLanguageChange}
       />
       {hasWarnings ? (
         <View>

@@ -3,6 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Language} from '../../models/language';
 import type {TripFacts} from '../../models/trips/facts';
 import {packingList} from '../../models/trips/packing';
 import {Button} from '../generic/Button';
@@ -20,7 +21,8 @@ export function TripActions({facts, isAhead}: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const [isSharing, setSharing] = useState(false);
-  // The sheet steps aside for a fix, and is back for the next one.
+  // PaperworkSheet unmounts while another screen has the focus, so its language is stored here.
+  const [pdfLanguage, setPdfLanguage] = useState<Language>('en');
   const isFocused = useIsFocused();
   const {packedCount, itemCount} = packingList(facts.trip, facts.gear);
   return (
@@ -45,7 +47,12 @@ export function TripActions({facts, isAhead}: Props): ReactElement {
         />
       </SideBySide>
       {isSharing && isFocused && (
-        <PaperworkSheet facts={facts} onClose={() => setSharing(false)} />
+        <PaperworkSheet
+          facts={facts}
+          language={pdfLanguage}
+          onLanguageChange={setPdfLanguage}
+          onClose={() => setSharing(false)}
+        />
       )}
     </>
   );

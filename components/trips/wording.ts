@@ -136,6 +136,12 @@ export function describeFinding(
       });
     case 'suited': {
       const suit = format.suggestedSuit(finding.step);
+      if (finding.personalLeadKg !== null) {
+        return t('trips.findings.suitedWithPersonalLead', {
+          suit,
+          lead: format.advisedLead(finding.personalLeadKg),
+        });
+      }
       return finding.leadKg === null
         ? t('trips.findings.suited', {suit})
         : t('trips.findings.suitedWithLead', {

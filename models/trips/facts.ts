@@ -16,7 +16,10 @@ export interface DiverFacts {
   lastDiveOn: CalendarDate | null;
 }
 
-export type TripAdvice = Pick<Advice, 'suggestedStep' | 'leadKg'>;
+export type TripAdvice = Pick<
+  Advice,
+  'suggestedStep' | 'leadKg' | 'personalLeadKg'
+>;
 
 /** Everything that a trip's readiness and packing list come from. */
 export interface TripFacts extends DiverFacts {

@@ -37,7 +37,12 @@ type GreenFinding =
         | 'noRentals'
         | 'identified';
     }
-  | {reason: 'suited'; step: SuitStep; leadKg: number | null};
+  | {
+      reason: 'suited';
+      step: SuitStep;
+      leadKg: number | null;
+      personalLeadKg: number | null;
+    };
 
 /** One thing that a readiness row has to say. */
 export type Finding =

@@ -119,7 +119,7 @@ function checkComfort({advice, gear, trip}: TripFacts): Finding[] {
   if (advice === null) {
     return [];
   }
-  const {suggestedStep: step, leadKg} = advice;
+  const {suggestedStep: step, leadKg, personalLeadKg} = advice;
   const suitsMm = ownedWetsuits(takenGear(gear, trip)).map(
     suit => suit.thicknessMm,
   );
@@ -132,7 +132,7 @@ function checkComfort({advice, gear, trip}: TripFacts): Finding[] {
         : [{level: 'amber', reason: 'noSuit', step}];
     }
   }
-  return [{level: 'green', reason: 'suited', step, leadKg}];
+  return [{level: 'green', reason: 'suited', step, leadKg, personalLeadKg}];
 }
 
 function checkProfile({

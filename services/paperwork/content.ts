@@ -34,11 +34,11 @@ function diverBlocks(
         required('name', profile.displayName),
         required('birthDate', date(profile.birthDate)),
         field('nationality', profile.nationality),
-        field('email', email),
+        field('email', email, 8),
         field('phone', profile.phone),
-        field('medical', date(profile.medicalOn)),
         field('emergencyName', profile.emergencyName),
         field('emergencyPhone', profile.emergencyPhone),
+        field('medical', date(profile.medicalOn)),
       ],
     },
     {
@@ -127,12 +127,12 @@ function adviceFields(
     return [];
   }
   const {format, inBothUnits} = writer;
-  const {suggestedStep, leadKg} = advice;
+  const {suggestedStep, leadKg, personalLeadKg} = advice;
   // The blank body weight already explains a blank lead.
   const field = writer.fieldsFrom(undefined);
   return [
     field('suit', format.suggestedSuit(suggestedStep)),
-    field('lead', inBothUnits('lead', leadKg)),
+    field('lead', inBothUnits('lead', personalLeadKg ?? leadKg)),
     ...(loggedLeadKg === null
       ? []
       : [field('loggedLead', inBothUnits('lead', loggedLeadKg))]),
@@ -143,9 +143,9 @@ function sizeFields(facts: PaperworkFacts, writer: Writer): Field[] {
   const field = writer.fieldsFrom({type: 'body'});
   const {heightCm, bodyWeightKg, shoeSizeEU, suitSize} = facts.profile;
   return [
-    field('height', writer.inBothUnits('height', heightCm)),
+    field('height', writer.inBothUnits('height', heightCm), 3),
     field('bodyWeight', writer.inBothUnits('bodyWeight', bodyWeightKg), 2.5),
-    field('suitSize', suitSize, 1.5),
+    field('suitSize', suitSize, 2.5),
     field('shoeSize', shoeSizes(shoeSizeEU, writer)),
     ...adviceFields(facts, writer),
   ];

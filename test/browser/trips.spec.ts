@@ -34,6 +34,26 @@ async function openAzores(phone: Phone) {
   await row(phone.page, 'Azores').click();
 }
 
+/** The browser's ShareSheet adapter calls `URL.createObjectURL` for each file. */
+function failNextShare(page: Page) {
+  return page.evaluate(() => {
+    const {createObjectURL} = URL;
+    URL.createObjectURL = () => {
+      URL.createObjectURL = createObjectURL;
+      throw new Error('ENOSPC: no space left on device');
+    };
+  });
+}
+
+/** The browser's Haptics adapter calls `navigator.vibrate`. */
+async function spyOnHaptics(page: Page) {
+  await page.evaluate(() => {
+    window.hapticCount = 0;
+    navigator.vibrate = () => window.hapticCount++;
+  });
+  return () => page.evaluate(() => window.hapticCount);
+}
+
 test('check 8: an unsized rental and an overdue regulator are red, and the PDF warns first', async ({
   phone,
   page,
@@ -67,6 +87,57 @@ test('check 8: an unsized rental and an overdue regulator are red, and the PDF w
   expect(readPdfPages(files[0].bytes)).toEqual([
     expect.stringContaining('Rental gear and sizes Wetsuit'),
   ]);
+});
+
+test('the PDF keeps its language after a warning is fixed', async ({
+  phone,
+  page,
+}) => {
+  const {button, choose, press} = logbookOn(page);
+  await phone.seed([azores({rentals: [{category: 'wetsuit'}]})]);
+  await phone.signIn();
+  await openAzores(phone);
+  await press('Paperwork');
+  await row(page, 'Language of the PDF:').click();
+  await choose('Deutsch');
+
+  await row(page.getByRole('dialog'), 'Rentals').click();
+  await press('L');
+  await press('Save');
+
+  const [pdf] = await phone.sharedFiles(button('Share anyway'));
+  expect(readPdfPages(pdf.bytes)[0]).toContain('Seite 1 von 1');
+});
+
+test('a failed share shows an error and can be retried', async ({
+  phone,
+  page,
+}) => {
+  const {button, press} = logbookOn(page);
+  await phone.seed([azores()]);
+  await phone.signIn();
+  await openAzores(phone);
+  await press('Paperwork');
+  await failNextShare(page);
+
+  await press('Share anyway');
+  await expect(page.getByText('Couldn’t share the PDF.')).toBeVisible();
+
+  expect(await phone.sharedFiles(button('Share anyway'))).toHaveLength(1);
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('each packing tick gives one haptic', async ({phone, page}) => {
+  await phone.seed([azores()]);
+  await phone.signIn();
+  await openAzores(phone);
+  await row(page, 'Packing').click();
+  const getHapticCount = await spyOnHaptics(page);
+
+  await box(page, 'Logbook').click();
+  await box(page, 'Charger').click();
+
+  expect(await getHapticCount()).toBe(2);
 });
 
 test('two offline phones that tick different items end with both ticks', async ({

@@ -17,10 +17,10 @@ function storePhoto(bytes) {
 const image = () =>
   sharp({create: {width: 140, height: 88, channels: 3, background: 'navy'}});
 
-const make = changes =>
+const make = (changes, email = 'marta@example.com') =>
   makePaperwork(tripFacts(changes), {
     language: 'en',
-    email: 'marta@example.com',
+    email,
     readPhoto: async id =>
       photos.get(id) ?? Promise.reject(new Error('No such file')),
     readFont: name => readFile(`assets/fonts/${name}.ttf`),
@@ -55,7 +55,7 @@ test('a complete record prints in full, with nothing to warn of', async () => {
         {category: 'torch', oneSize: true},
       ],
     },
-    advice: {suggestedStep: '7', leadKg: 7},
+    advice: {suggestedStep: '7', leadKg: 7, personalLeadKg: null},
     loggedLeadKg: 0,
     certifications: [card({frontPhotoId, backPhotoId})],
     policies: [
@@ -76,7 +76,8 @@ test('a complete record prints in full, with nothing to warn of', async () => {
   });
   for (const text of [
     'Full name Marta Reyes Date of birth 2 Apr 1988 Nationality Spanish',
-    'Email marta@example.com Phone +34 600 100 200 Last dive medical 1 Oct 2026',
+    'Email marta@example.com Phone +34 600 100 200',
+    'Last dive medical 1 Oct 2026',
     'Emergency contact Jeff Griffiths',
     'Total dives 148 Last dive 11 Dec 2026 Deepest dive 34.2 m / 112 ft',
     'PADI Open Water Diver 1904EX0000',
@@ -117,9 +118,9 @@ test('an empty record prints one page to fill in, and names the blanks', async (
       fields: [
         'nationality',
         'phone',
-        'medical',
         'emergencyName',
         'emergencyPhone',
+        'medical',
       ],
     },
     {
@@ -145,6 +146,21 @@ test.each([
   const [form] = await pagesOf({profile: {displayName}});
 
   expect(form).toContain(`Full name ${displayName.normalize()} Date of birth`);
+});
+
+test('the starting lead is the figure from the logbook when there is one', async () => {
+  const [form] = await pagesOf({
+    advice: {suggestedStep: '5', leadKg: 5.5, personalLeadKg: 9},
+  });
+
+  expect(form).toContain('Starting lead (salt water, AL80) 9 kg / 20 lb');
+});
+
+test('a long email address prints on one line', async () => {
+  const email = 'malgorzata.zolc-swiecicka@mail.example.com';
+  const {file} = await make({}, email);
+
+  expect(readPdfPages(file.content)[0]).toContain(`Email ${email} Phone`);
 });
 
 test('a letter that the font lacks is named, and prints as a question mark', async () => {

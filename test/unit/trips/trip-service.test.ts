@@ -73,6 +73,22 @@ test('a trip’s advice learns from the logbook', async () => {
   expect((await readPaperworkFacts(data, facts)).loggedLeadKg).toBe(9);
 });
 
+test('a trip’s lead follows the logged lead, adjusted to salt water and an AL80', async () => {
+  const data = await dataWith(
+    {type: 'profile', id: PROFILE_ID, create: {bodyWeightKg: 80}},
+    newDive({
+      suitType: 'full',
+      suitThicknessMm: 5,
+      waterType: 'fresh',
+      tankMaterial: 'steel',
+      leadKg: 5,
+    }),
+  );
+  const {advice} = await readTripFacts(data, trip.id);
+
+  expect(advice).toMatchObject({leadKg: 5.5, personalLeadKg: 9});
+});
+
 test('a trip suggests the same suit as the calculator', async () => {
   // Hundredths of a degree, close to the edges of the window.
   const near = celsius =>

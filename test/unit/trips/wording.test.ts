@@ -16,3 +16,21 @@ test.each([
   );
   expect(words).toBe(`${name}: service is due by its number of dives`);
 });
+
+test.each([
+  [null, null, 'Suggested suit: 5 mm'],
+  [5.5, null, 'Suggested suit: 5 mm. Start with 5.5 kg'],
+  [5.5, 9, 'Suggested suit: 5 mm. From your log, start with 9 kg'],
+  [5.5, 0, 'Suggested suit: 5 mm. From your log, start with 0 kg'],
+])(
+  'leadKg %p and personalLeadKg %p read "%s"',
+  (leadKg, personalLeadKg, expected) => {
+    const text = describeFinding(
+      {level: 'green', reason: 'suited', step: '5', leadKg, personalLeadKg},
+      {gear: []},
+      formatterFor('en', 'metric'),
+      '2027-01-07',
+    );
+    expect(text.replaceAll('\u00a0', ' ')).toBe(expected);
+  },
+);
