@@ -1,4 +1,4 @@
-import {type ReactElement, useEffect} from 'react';
+import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
@@ -7,48 +7,22 @@ import {
   certificationSchema,
 } from '../../models/cards/certification';
 import {
-  findKnownLevel,
   KNOWN_AGENCIES,
   knownLevelsOf,
   namesMatching,
 } from '../../models/cards/levels';
 import type {CardSide} from '../../models/cards/wallet';
-import {quotedDepthM} from '../../models/units';
 import {SwitchField} from '../generic/form/ChoiceField';
 import {DateField} from '../generic/form/DateField';
 import {QuantityField} from '../generic/form/NumberField';
 import {RecordToEdit} from '../generic/form/RecordToEdit';
 import {TextField} from '../generic/form/TextField';
 import type {FieldProps} from '../generic/form/use-field';
-import {type Form, useSchemaForm} from '../generic/form/use-schema-form';
-import {useFormat} from '../generic/hooks/use-format';
+import {useSchemaForm} from '../generic/form/use-schema-form';
 import {SideBySide} from '../generic/Layout';
 import type {RouteProps} from '../routes';
 import {CardForm} from './CardForm';
-
-/** Fills in flag and limit when the diver picks or types a known level, never on opening. */
-function useLevelDefaults(form: Form<CertificationData>): void {
-  const {units} = useFormat();
-  useEffect(
-    () =>
-      form.watch(({agency, level}, {name}) => {
-        const known =
-          (name === 'agency' || name === 'level') &&
-          findKnownLevel(agency ?? '', level ?? '');
-        if (known) {
-          form.setValue('aboveEntryLevel', known.aboveEntryLevel);
-          form.setValue(
-            'depthLimitM',
-            known.depthLimitM && quotedDepthM(known.depthLimitM, units),
-            {
-              shouldValidate: true,
-            },
-          );
-        }
-      }).unsubscribe,
-    [form, units],
-  );
-}
+import {useLevelDefaults} from './use-level-defaults';
 
 function CertificationEditor({
   card,

@@ -51,6 +51,35 @@ test('a known level fills in its flag and limit, and both stay editable', async 
   await expect(text('21 m')).toBeVisible();
 });
 
+test('replacing a known level resets its prefilled flag and limit', async ({
+  phone,
+  page,
+}) => {
+  const {field, fill} = await startCard(phone);
+  await fill({Level: 'Junior Open Water'});
+
+  await expect(field('Depth limit')).toHaveValue('');
+  await expect(
+    page.getByRole('switch', {name: 'Above entry level'}),
+  ).not.toBeChecked();
+});
+
+test('extending a known level’s name keeps its prefilled limit', async ({
+  phone,
+}) => {
+  const {field, fill} = await startCard(phone);
+  await fill({Level: 'Advanced Open Water Diver'});
+
+  await expect(field('Depth limit')).toHaveValue('30');
+});
+
+test('replacing a known level keeps a typed limit', async ({phone}) => {
+  const {field, fill} = await startCard(phone);
+  await fill({'Depth limit': '21', Level: 'Junior Advanced'});
+
+  await expect(field('Depth limit')).toHaveValue('21');
+});
+
 test('a card cannot expire before it was issued', async ({phone}) => {
   const {row, press, choose, errorOf} = await startCard(phone);
   for (const [label, day] of [
