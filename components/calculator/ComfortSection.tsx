@@ -46,7 +46,10 @@ export function ComfortSection({
   const {t} = useTranslation();
   const format = useFormat();
   const rated = useMemo(() => ratedDives(dives), [dives]);
-  const points = useMemo(() => comfortPoints(rated), [rated]);
+  const points = useMemo(
+    () => comfortPoints(rated, format.units),
+    [rated, format.units],
+  );
   const tallies = tallyWindow(waterTempC, rated);
   const window = {
     from: format.quantity('temperature', waterTempC - WINDOW_C),

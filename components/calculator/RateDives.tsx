@@ -1,5 +1,5 @@
 import Undo from 'lucide-react-native/icons/undo-2';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {unratedDives} from '../../models/advice/comfort-chart';
 import type {DiveGroup, LoggedDive} from '../../models/advice/question';
@@ -17,6 +17,7 @@ import {useDiveSummary} from './use-dive-summary';
 import {circumstancesOf, nameOf} from './wording';
 
 const SHOWN_AT_ONCE = 2;
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface DiveProps {
   dive: LoggedDive;
@@ -56,6 +57,7 @@ export function RateDives({waterTempC, dives}: Props): ReactElement | null {
   const save = useSave();
   // A rated dive leaves the list, so a slip of the thumb needs a way back.
   const [lastRatedId, setLastRatedId] = useState<string | null>(null);
+  const lastTapAtMs = useRef(0);
   const {nearest, count} = unratedDives(waterTempC, dives);
   if (count === 0 && lastRatedId === null) {
     return null;
@@ -64,6 +66,15 @@ export function RateDives({waterTempC, dives}: Props): ReactElement | null {
   async function rate(id: string, comfort: Comfort | null): Promise<void> {
     if (await save([{type: 'dive', id, update: {comfort}}])) {
       setLastRatedId(comfort && id);
+    }
+  }
+
+  // The next dive takes the rated dive's position, so a double tap would rate both.
+  function handleRatingTap(id: string, comfort: Comfort): void {
+    const nowMs = Date.now();
+    if (nowMs - lastTapAtMs.current >= DOUBLE_TAP_INTERVAL_MS) {
+      lastTapAtMs.current = nowMs;
+      void rate(id, comfort);
     }
   }
 
@@ -76,7 +87,7 @@ export function RateDives({waterTempC, dives}: Props): ReactElement | null {
         <UnratedDive
           key={dive.id}
           dive={dive}
-          onRate={comfort => rate(dive.id, comfort)}
+          onRate={comfort => handleRatingTap(dive.id, comfort)}
         />
       ))}
       {lastRatedId !== null && (

@@ -17,17 +17,20 @@ export interface ComfortPoint {
   comfort: Comfort;
 }
 
-/** One point for each whole degree, suit and feeling, however many dives share it. */
-export function comfortPoints(dives: readonly RatedDive[]): ComfortPoint[] {
+/** One point for each whole degree in `units`, suit and feeling, however many dives share it. */
+export function comfortPoints(
+  dives: readonly RatedDive[],
+  units: UnitSystem,
+): ComfortPoint[] {
   const points = new Map<string, ComfortPoint>();
   for (const {tenths, step, comfort} of dives) {
-    const celsius = Math.round(tenths / 10);
+    const celsius = nearestWholeDegree(tenths / 10, units);
     points.set(`${celsius} ${step} ${comfort}`, {celsius, step, comfort});
   }
   return [...points.values()];
 }
 
-/** The allowed temperature nearest to a tap on the chart that is whole in the diver's units. */
+/** The allowed temperature nearest to `celsius` that is a whole degree in `units`. */
 export function nearestWholeDegree(celsius: number, units: UnitSystem): number {
   const {min, max} = shownRange('temperature', units);
   const whole = Math.round(fromMetric(celsius, unitOf('temperature', units)));

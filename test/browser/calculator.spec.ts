@@ -247,6 +247,25 @@ test('an unrated dive teaches after one tap, which can be undone', async ({
   await expect(suit).toContainText('Suit5 mm');
 });
 
+test('a double tap rates one dive', async ({phone, page}) => {
+  const {choose, text} = await openCalculator(phone, [
+    diveIn(5, 24, null),
+    diveIn(5, 24, null),
+  ]);
+  const firstTapAtMs = Date.now();
+  async function rateAfter(delayMs, comfort) {
+    await page.clock.setFixedTime(firstTapAtMs + delayMs);
+    await choose(comfort);
+  }
+
+  await rateAfter(0, 'Cold');
+  await expect(text(/^1 dive needs one tap/)).toBeVisible();
+  await rateAfter(200, 'Cold');
+  await rateAfter(1000, 'Warm');
+
+  await expect(text('1× cold · 1× warm')).toBeVisible();
+});
+
 test('a tap on the chart tries that temperature, with the answer still in view', async ({
   phone,
   page,

@@ -104,7 +104,7 @@ describe.each([
         const {nearest, count} = unratedDives(waterTempC, source);
         const rated = ratedDives(source);
         return [
-          comfortPoints(rated),
+          comfortPoints(rated, 'metric'),
           tallyWindow(waterTempC, rated),
           nearest[0]?.id,
           count,

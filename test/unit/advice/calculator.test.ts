@@ -125,11 +125,22 @@ describe('the comfort chart', () => {
   ];
 
   test('has one point for each degree, suit and feeling', () => {
-    expect(comfortPoints(ratedDives(dives))).toEqual([
+    expect(comfortPoints(ratedDives(dives), 'metric')).toEqual([
       {celsius: 24, step: '5', comfort: 'ok'},
       {celsius: 22, step: '3', comfort: 'cold'},
       {celsius: 26, step: '5', comfort: 'warm'},
     ]);
+  });
+
+  test('plots whole degrees Fahrenheit in imperial', () => {
+    const rated = ratedDives([
+      dive('a', 25.6, '5', {comfort: 'cold'}),
+      dive('b', 26.1, '5', {comfort: 'cold'}),
+    ]);
+    const fahrenheit = comfortPoints(rated, 'imperial').map(point =>
+      shownValue('temperature', point.celsius, 'imperial'),
+    );
+    expect(fahrenheit).toEqual([78, 79]);
   });
 
   test('counts the dives in the window', () => {
