@@ -77,6 +77,9 @@ export function DayForm({initial, isRestored, tripId}: Props): ReactElement {
         dive={dive}
         ordinal={ordinal}
         carriedTitle={carriedTitle(format, draft, dive, ordinal - 1)}
+        draftSites={dives
+          .slice(0, index)
+          .flatMap(({values}) => values.site?.trim() ?? [])}
         refusals={open.refusals}
         onChange={change => day.change(id, change)}
         onRemove={dives.length > 1 ? askToRemove : undefined}

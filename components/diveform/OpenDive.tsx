@@ -42,6 +42,8 @@ interface Props {
   ordinal: number;
   /** Says where the carried values came from. */
   carriedTitle: string;
+  /** The sites of the earlier dives in the draft. */
+  draftSites: readonly string[];
   /** Goes up each time a save stops at this dive. */
   refusals: number;
   onChange: (change: DiveChange) => void;
@@ -53,6 +55,7 @@ export function OpenDive({
   dive,
   ordinal,
   carriedTitle,
+  draftSites,
   refusals,
   onChange,
   onRemove,
@@ -98,7 +101,11 @@ export function OpenDive({
         )}
       </Row>
       <Column gap="md">
-        <EssentialFields form={form} autoFocus={!values.site} />
+        <EssentialFields
+          form={form}
+          autoFocus={!values.site}
+          draftSites={draftSites}
+        />
         <Disclosure
           title={carriedTitle}
           summary={carriedSummary(format, values)}

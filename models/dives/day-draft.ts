@@ -12,6 +12,8 @@ interface Entry {
   id: string;
   /** Only what the diver set on this dive, so the rest follows a change of date or of an earlier dive. */
   typed: Values;
+  /** Values from the calculator. They override carried values, but do not set `isStarted`. */
+  prefilled?: Values;
   photos: Array<Pick<Photo, 'id' | 'width' | 'height'>>;
 }
 
@@ -36,7 +38,7 @@ export function divesOf({date, start, entries}: DayDraft): DraftDive[] {
   let previous: Values = start.values;
   return entries.map(entry => {
     const carried = carriedFrom(previous);
-    const blank: Values = {...carried, date, tags: []};
+    const blank: Values = {...carried, ...entry.prefilled, date, tags: []};
     const values: Values = {...blank, ...entry.typed, date};
     const isStarted =
       entry.photos.length > 0 ||
@@ -50,12 +52,27 @@ export function startedDives(draft: DayDraft): DraftDive[] {
   return divesOf(draft).filter(dive => dive.isStarted);
 }
 
+/** Replaces the last dive if it is not started, so that repeated calls add one empty dive. */
 export function addDive(
   draft: DayDraft,
   id: string,
-  kit: Values = {},
+  prefilled: Values = {},
 ): DayDraft {
-  return {...draft, entries: [...draft.entries, {id, typed: kit, photos: []}]};
+  const lastDive = divesOf(draft).at(-1);
+  const replaced = lastDive?.isStarted ? undefined : lastDive;
+  const added: Entry = {
+    id,
+    typed: {},
+    prefilled: {...replaced?.prefilled, ...prefilled},
+    photos: [],
+  };
+  return {
+    ...draft,
+    entries: [
+      ...draft.entries.filter(entry => entry.id !== replaced?.id),
+      added,
+    ],
+  };
 }
 
 export function changeDive(
@@ -63,14 +80,16 @@ export function changeDive(
   changedId: string,
   change: DiveChange,
 ): DayDraft {
-  const entries = divesOf(draft).map(({id, typed, photos, values}) =>
-    id === changedId
-      ? {
-          id,
-          typed: {...typed, ...changedFields(values, change.values ?? {})},
-          photos: change.photos ?? photos,
-        }
-      : {id, typed, photos},
+  const entries = divesOf(draft).map(
+    ({id, typed, prefilled, photos, values}) =>
+      id === changedId
+        ? {
+            id,
+            typed: {...typed, ...changedFields(values, change.values ?? {})},
+            prefilled,
+            photos: change.photos ?? photos,
+          }
+        : {id, typed, prefilled, photos},
   );
   return {...draft, entries};
 }

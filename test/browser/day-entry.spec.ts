@@ -109,6 +109,22 @@ test('a second sitting adds to the day’s dives', async ({phone, page}) => {
   await expect(rows).toHaveText([/^2Blue Corner/, /^1House Reef/]);
 });
 
+test('the site of an unsaved dive is suggested for the next one', async ({
+  phone,
+  page,
+}) => {
+  const {field, fillDive, press} = logbookOn(page);
+  await phone.signIn();
+  await press('Log a dive');
+  await fillDive('Palancar Gardens');
+  await press('Add another dive');
+
+  await field('Site').fill('pal');
+  await press('Palancar Gardens');
+
+  await expect(field('Site')).toHaveValue('Palancar Gardens');
+});
+
 test('a draft survives a killed app, until it is discarded', async ({
   phone,
   page,

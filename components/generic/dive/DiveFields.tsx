@@ -21,7 +21,11 @@ import {TankFields} from './TankFields';
 export function EssentialFields({
   form,
   autoFocus,
-}: DiveFormProps & {autoFocus?: boolean}): ReactElement {
+  draftSites,
+}: DiveFormProps & {
+  autoFocus?: boolean;
+  draftSites?: readonly string[];
+}): ReactElement {
   const {t} = useTranslation();
   const field = useDiveField(form);
   return (
@@ -30,6 +34,7 @@ export function EssentialFields({
         form={form}
         kind="site"
         autoFocus={autoFocus}
+        draftNames={draftSites}
         next="maxDepthM"
       />
       <SideBySide>

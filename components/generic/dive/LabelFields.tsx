@@ -4,6 +4,7 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {type DiveData, MAX_TAGS} from '../../../models/dives/dive';
 import {
+  filterNames,
   type LabelKind,
   splitLastName,
   splitNames,
@@ -33,14 +34,23 @@ function useSuggestions(kind: LabelKind, typed: string): string[] {
 interface PlaceProps extends DiveFormProps, Pick<FieldProps<DiveData>, 'next'> {
   kind: 'site' | 'location';
   autoFocus?: boolean;
+  /** Names from unsaved dives, suggested before those in the logbook. */
+  draftNames?: readonly string[];
 }
 
-export function PlaceField({form, kind, ...rest}: PlaceProps): ReactElement {
+export function PlaceField({
+  form,
+  kind,
+  draftNames = [],
+  ...rest
+}: PlaceProps): ReactElement {
   const field = useDiveField(form);
-  const suggestions = useSuggestions(
-    kind,
-    useWatch({control: form.control, name: kind}) ?? '',
-  );
+  const query = useWatch({control: form.control, name: kind}) ?? '';
+  const loggedNames = useSuggestions(kind, query);
+  const suggestions = withoutRepeats([
+    ...filterNames(draftNames, query),
+    ...loggedNames,
+  ]);
   return <TextField {...field(kind)} {...rest} suggestions={suggestions} />;
 }
 

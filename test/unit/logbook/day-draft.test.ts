@@ -33,14 +33,11 @@ function type(draft, index, typed) {
 }
 
 function dayOf(...dives) {
-  return dives.reduce(
-    (draft, typed, index) => type(addDive(draft, randomUUID()), index, typed),
-    {
-      date: '2026-12-11',
-      start: startWith({location: 'Dahab', leadKg: 6}),
-      entries: [],
-    },
-  );
+  return dives.reduce((draft, typed, index) => type(draft, index, typed), {
+    date: '2026-12-11',
+    start: startWith({location: 'Dahab', leadKg: 6}),
+    entries: dives.map(() => ({id: randomUUID(), typed: {}, photos: []})),
+  });
 }
 
 describe('a draft', () => {
@@ -54,6 +51,32 @@ describe('a draft', () => {
       date: draft.date,
       tags: [],
     });
+  });
+
+  test('adds one empty dive on a double tap', () => {
+    const afterFirstTap = addDive(dayOf(at('Canyon')), randomUUID());
+    const draft = addDive(afterFirstTap, randomUUID());
+    expect(valuesOf(draft).map(dive => dive.site)).toEqual([
+      'Canyon',
+      undefined,
+    ]);
+  });
+
+  test('does not count a prefilled dive as started', () => {
+    const draft = addDive(dayOf(), randomUUID(), {leadKg: 8});
+    expect(startedDives(draft)).toEqual([]);
+  });
+
+  test('keeps prefilled values when other fields change', () => {
+    const draft = addDive(dayOf(), randomUUID(), {leadKg: 8});
+    expect(valuesOf(type(draft, 0, at('Canyon')))).toMatchObject([
+      {site: 'Canyon', leadKg: 8},
+    ]);
+  });
+
+  test('keeps the prefilled values of a replaced empty dive', () => {
+    const draft = addDive(dayOf(), randomUUID(), {leadKg: 8});
+    expect(valuesOf(addDive(draft, randomUUID()))).toMatchObject([{leadKg: 8}]);
   });
 
   test('passes a correction on, as far as a dive that has its own value', () => {
