@@ -34,11 +34,13 @@ function filled(row: readonly string[]): string[] {
   return row.map(cell => cell.trim()).filter(Boolean);
 }
 
+function isNumberOrDate(cell: string): boolean {
+  return readNumber(cell) !== null || isDate(cell);
+}
+
 function isWords(row: readonly string[]): boolean {
   const cells = filled(row);
-  const values = cells.filter(
-    cell => readNumber(cell) !== null || isDate(cell),
-  );
+  const values = cells.filter(isNumberOrDate);
   return cells.length >= 2 && values.length * 5 < cells.length;
 }
 
@@ -61,7 +63,7 @@ function scoreOf(headers: readonly Header[]): number {
     ({terms}) => terms.has('date') || terms.has('day'),
   );
   const speaksOfDives = known.some(
-    ({terms}) => terms.has('dive') || terms.has('site'),
+    ({terms}) => terms.has('dive') || terms.has('site') || terms.has('bottom'),
   );
   const isDiveTable = fields.has('maxDepth')
     ? ['date', 'duration', 'sampleTime', 'site'].some(field =>
@@ -92,16 +94,24 @@ function headersOf(titles: readonly string[], context?: 'sample'): Header[] {
   );
 }
 
-function sampleHeadersIn(rowsBelow: readonly string[][]): Header[] {
-  const [, second = []] = rowsBelow.filter(row =>
-    row.some(cell => !NOT_RECORDED.test(cell)),
-  );
-  const headers = isWords(second) ? headersOf(second, 'sample') : [];
+export function hasRecordedCell(cells: readonly string[]): boolean {
+  return cells.some(cell => !NOT_RECORDED.test(cell));
+}
+
+/** `rowsBelow` starts with a summary's only row. Further one-row tables are skipped. */
+function findSampleHeaders(rowsBelow: readonly string[][]): Header[] {
+  const [, nextRow = [], ...remainingRows] = rowsBelow.filter(hasRecordedCell);
+  if (!isWords(nextRow) || filled(nextRow).some(isNumberOrDate)) {
+    return [];
+  }
+  const headers = headersOf(nextRow, 'sample');
+  if (headers.some(({terms}) => terms.has('date'))) {
+    return [];
+  }
   const isSampleTable =
     headers.some(({matches}) => matches.sampleTime) &&
-    headers.some(({matches}) => matches.maxDepth) &&
-    !headers.some(({terms}) => terms.has('date'));
-  return isSampleTable ? headers : [];
+    headers.some(({matches}) => matches.maxDepth);
+  return isSampleTable ? headers : findSampleHeaders(remainingRows);
 }
 
 /** The ways to read one row as a header: alone, with the groups above it, and with the units below. */
@@ -147,7 +157,7 @@ export function findHeader(text: string): TableStart | null {
             isSpaced: row.slice(1).every(cell => cell.startsWith(' ')),
             line,
             headers,
-            sampleHeaders: sampleHeadersIn(rows.slice(line)),
+            sampleHeaders: findSampleHeaders(rows.slice(line)),
           };
         }
       }

@@ -1,126 +1,13 @@
-import {isPresent} from '../collections';
 import {DIVE_COLUMNS} from '../export/dives-csv';
 import {
-  type ImportField,
-  isMeasured,
-  JOINED_FIELDS,
-  MEASURED_FIELDS,
-} from './fields';
-import type {Header} from './headers';
+  type Column,
+  holdsOnlyDates,
+  holdsRunningTotal,
+  valuesAgree,
+} from './column-checks';
+import {type ImportField, JOINED_FIELDS} from './fields';
 import {type Table, valuesOf} from './table';
-import {isDate, readDate} from './values/dates';
-import {readDuration, TOO_MANY_HOURS} from './values/durations';
-import {readChoice} from './values/free-text';
-import {readGas} from './values/gases';
-import {readMeasure, readNumber} from './values/numbers';
-import {readSuit} from './values/suits';
-import {readTank} from './values/tanks';
-import {readTime} from './values/times';
 import {HEADER_PATTERNS} from './words/header-patterns';
-import {comfortWord, unitSystemWord, waterWord} from './words/value-words';
-
-interface Column {
-  header: Header;
-  values: string[];
-  field: ImportField | null;
-}
-
-/** A "Tank" column of ones and twos counts tanks. */
-const SMALLEST_TANK_LITRES = 5;
-const SHORTEST_PROFILE = 10;
-const TESTED_LENGTH = 200;
-
-const hasLetters = (cell: string): boolean => /[^\d\s.,:;/°'"+-]/.test(cell);
-
-const VALUE_TESTS: Partial<Record<ImportField, (cell: string) => boolean>> = {
-  date: isDate,
-  exitTime: cell => readTime(cell) !== null,
-  duration: cell => Boolean(readDuration(cell, 'minutes')),
-  number: cell => readNumber(cell.replace('#', '')) !== null,
-  helium: cell => /^\d/.test(cell),
-  waterType: cell => readChoice(cell, waterWord).isWhole,
-  comfort: cell => readChoice(cell, comfortWord).isWhole,
-  unitSystem: cell => readChoice(cell, unitSystemWord).isWhole,
-  suit: cell => readSuit(cell).value.suitType !== null,
-  gas: cell => readGas(cell).value !== null,
-  tank(cell) {
-    const {tankMaterial, tankLitres} = readTank(cell, 'metric').value;
-    return tankMaterial !== null || (tankLitres ?? 0) >= SMALLEST_TANK_LITRES;
-  },
-};
-
-/** A bare "Time" is the time of day, unless its values look more like durations. */
-function holdsEntryTimes(column: Column, columns: readonly Column[]): boolean {
-  const {header, values} = column;
-  const times = values.map(readTime).filter(isPresent);
-  const spans = values.filter(
-    cell => !readTime(cell) && readDuration(cell, 'minutes'),
-  );
-  if (
-    times.length <= spans.length * 4 ||
-    header.units.some(unit => unit === 'minutes' || unit === 'seconds')
-  ) {
-    return false;
-  }
-  const hasOtherDuration = columns.some(
-    other =>
-      other !== column && other.header.matches.duration?.needsValues === false,
-  );
-  const dateHasTime = columns.some(
-    other =>
-      other.field === 'date' && other.values.some(cell => readDate(cell).time),
-  );
-  const daytimes = times.filter(time => parseInt(time, 10) >= TOO_MANY_HOURS);
-  return (
-    daytimes.length * 2 >= times.length ||
-    (hasOtherDuration &&
-      !dateHasTime &&
-      !header.terms.has('dive') &&
-      values.some(cell => cell.includes(':')))
-  );
-}
-
-/** A profile's clock starts near zero and climbs, all on one date. */
-function holdsSampleTimes(
-  {values}: Column,
-  columns: readonly Column[],
-): boolean {
-  const times = values
-    .slice(0, SHORTEST_PROFILE)
-    .map(cell => readDuration(cell, 'seconds') ?? NaN);
-  const dates = columns
-    .find(({field}) => field === 'date')
-    ?.values.slice(0, SHORTEST_PROFILE);
-  return (
-    new Set(times).size > SHORTEST_PROFILE / 2 &&
-    times.every((time, index) =>
-      index === 0 ? time <= 1 : time >= (times[index - 1] ?? 0),
-    ) &&
-    new Set(dates?.map(cell => readDate(cell).dmy ?? readDate(cell).mdy))
-      .size <= 1
-  );
-}
-
-function valuesAgree(
-  field: ImportField,
-  column: Column,
-  columns: readonly Column[],
-): boolean {
-  if (field === 'entryTime') {
-    return holdsEntryTimes(column, columns);
-  }
-  if (field === 'sampleTime') {
-    return holdsSampleTimes(column, columns);
-  }
-  const test = isMeasured(field)
-    ? (cell: string) =>
-        Boolean(readMeasure(cell, MEASURED_FIELDS[field])?.value)
-    : (VALUE_TESTS[field] ?? hasLetters);
-  const agreeing = column.values.filter(cell =>
-    test(cell.slice(0, TESTED_LENGTH)),
-  );
-  return agreeing.length * 4 > column.values.length;
-}
 
 /** The free columns that could hold a field, best first. */
 function candidatesFor(
@@ -139,26 +26,48 @@ function candidatesFor(
     .map(({column}) => column);
 }
 
-/** Dates are plain enough to need no header. A bare number could be anything. */
-function holdsOnlyDates({header, values}: Column): boolean {
-  return (
-    !header.terms.has('other') &&
-    values.length > 0 &&
-    values.every(cell => readNumber(cell) === null && isDate(cell))
+/** The best duration column, and a second one if it fills gaps in the first. */
+function selectDurationColumns(
+  table: Table,
+  columns: readonly Column[],
+): Column[] {
+  const candidates = candidatesFor('duration', columns);
+  const [primary, ...others] = candidates.filter(
+    (column, index) =>
+      !holdsRunningTotal(column, index < candidates.length - 1),
   );
+  if (!primary) {
+    return [];
+  }
+  const fallback = others.find(
+    column =>
+      column.header.matches.duration?.needsValues === false &&
+      !column.header.terms.has('total') &&
+      table.rows.some(
+        ({cells}) => cells[column.index] && !cells[primary.index],
+      ),
+  );
+  return fallback ? [primary, fallback] : [primary];
 }
 
-function columnsFor(field: ImportField, columns: readonly Column[]): Column[] {
+function selectColumns(
+  field: ImportField,
+  table: Table,
+  columns: readonly Column[],
+): Column[] {
+  if (field === 'duration') {
+    return selectDurationColumns(table, columns);
+  }
+  const candidates = candidatesFor(field, columns);
+  if (field === 'date') {
+    return [...candidates, ...columns.filter(holdsOnlyDates)].slice(0, 1);
+  }
   if (
     field === 'exitTime' &&
     columns.some(column => column.field === 'duration')
   ) {
     return [];
   }
-  const candidates = [
-    ...candidatesFor(field, columns),
-    ...(field === 'date' ? columns.filter(holdsOnlyDates) : []),
-  ];
   return JOINED_FIELDS.includes(field) ? candidates : candidates.slice(0, 1);
 }
 
@@ -168,12 +77,13 @@ export function guessFields(table: Table): Array<ImportField | null> {
     return table.headers.map((_, index) => DIVE_COLUMNS[index]?.field ?? null);
   }
   const columns = table.headers.map((header, index): Column => ({
+    index,
     header,
     values: valuesOf(table, index),
     field: null,
   }));
   for (const field of Object.keys(HEADER_PATTERNS) as ImportField[]) {
-    for (const column of columnsFor(field, columns)) {
+    for (const column of selectColumns(field, table, columns)) {
       column.field = field;
     }
   }

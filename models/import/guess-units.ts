@@ -3,11 +3,10 @@ import type {UnitSystem} from '../units';
 import {type ImportField, isMeasured, MEASURED_FIELDS} from './fields';
 import type {Guess} from './guess';
 import type {Header} from './headers';
-import {TIME_UNITS, type TimeUnit, TOO_MANY_HOURS} from './values/durations';
 import {readMeasure, readNumber, systemOf} from './values/numbers';
 import {SMALLEST_CUBIC_FEET} from './values/tanks';
 
-interface ColumnFacts {
+export interface ColumnFacts {
   field: ImportField | null;
   header: Header;
   values: readonly string[];
@@ -96,62 +95,7 @@ export function guessSystem(
     .map(evidentSystem)
     .filter(isPresent);
   const isSuspect =
-    others.length > 0
-      ? others.some(system => system !== setting)
-      : SUSPECT[field]?.[setting](typicalValue(column) ?? 0);
+    others.some(system => system !== setting) ||
+    SUSPECT[field]?.[setting](typicalValue(column) ?? 0);
   return {value: setting, isSure: !hasBareValues || !isSuspect};
-}
-
-/** What a column of bare numbers counts, by the size that its typical value stays under. */
-const UNITS_BY_SIZE: Array<[under: number, Guess<TimeUnit>]> = [
-  [0.2, {value: 'days', isSure: true}],
-  [2, {value: 'hours', isSure: false}],
-  [TOO_MANY_HOURS, {value: 'minutes', isSure: false}],
-  [240, {value: 'minutes', isSure: true}],
-  [900, {value: 'minutes', isSure: false}],
-];
-
-export function guessTimeUnit({
-  field,
-  header,
-  values,
-}: ColumnFacts): Guess<TimeUnit> {
-  const numbers = values
-    .map(cell => readNumber(cell.replace(/\s(?=\d{3}$)/, '')))
-    .filter((value): value is number => Boolean(value));
-  const typical = median(numbers) ?? 0;
-  const bySize = UNITS_BY_SIZE.find(([under]) => typical < under)?.[1] ?? {
-    value: 'seconds',
-    isSure: true,
-  };
-  const stated = TIME_UNITS.find(unit =>
-    header.units.some(named => named === unit),
-  );
-
-  if (field === 'sampleTime') {
-    const isSeconds = numbers.length > 0 && numbers.every(Number.isInteger);
-    return {
-      value: stated ?? (isSeconds ? 'seconds' : 'minutes'),
-      isSure: !!stated || numbers.length === 0,
-    };
-  }
-  if (numbers.length > 0 && bySize.value === 'days') {
-    return bySize;
-  }
-  if (stated) {
-    return {value: stated, isSure: true};
-  }
-  if (numbers.length * 2 > values.length) {
-    // Shearwater's "Max Time" counts seconds without saying so.
-    return header.terms.has('max') && !bySize.isSure
-      ? {value: 'seconds', isSure: true}
-      : bySize;
-  }
-  const firstParts = values
-    .filter(cell => /^\d+:\d+$/.test(cell))
-    .map(cell => parseInt(cell, 10));
-  const short = firstParts.filter(part => part < TOO_MANY_HOURS).length;
-  return short > 0 && short === firstParts.length
-    ? {value: 'hours', isSure: true}
-    : {value: 'minutes', isSure: short * 2 <= firstParts.length};
 }

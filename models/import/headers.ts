@@ -61,6 +61,9 @@ const SPELLINGS: Array<[RegExp, string]> = [
   [/\b(12|24) ?-?h[a-z]*/i, ' '],
   [/[#№]/g, ' number '],
   [/[Øø⌀](?![a-z])/g, ' average '],
+  [/\bh[2₂]o/i, ' water '],
+  [/^PresS$/, 'start pressure'],
+  [/^PresE$/, 'end pressure'],
   [/(\bf)?o[2₂]/gi, ' oxygen '],
   [/\bt ?[°ºª]/i, ' temp '],
 ];
@@ -85,6 +88,7 @@ const QUALIFIERS: readonly Term[] = [
   'max',
   'min',
   'bottom',
+  'runtime',
   'total',
   'water',
   'air',
@@ -133,17 +137,18 @@ function isUnitAfterIn(word = ''): boolean {
 
 function matchesOf(terms: ReadonlySet<Term>): Header['matches'] {
   const matches: Header['matches'] = {};
-  for (const {field, terms: wanted, rank, needsValues} of PATTERNS) {
-    if (!wanted.every(term => terms.has(term))) {
+  for (const {field, terms: required, rank, needsValues} of PATTERNS) {
+    if (!required.every(term => terms.has(term))) {
       continue;
     }
     const extra = [...terms].filter(
-      term => !wanted.includes(term) && term !== 'dive' && term !== 'name',
+      term => !required.includes(term) && term !== 'dive' && term !== 'name',
     );
     const isLoose =
       extra.join() === 'unknown' &&
       !needsValues &&
-      (wanted.length > 1 || wanted.some(term => TELLING_TERMS.includes(term)));
+      (required.length > 1 ||
+        required.some(term => TELLING_TERMS.includes(term)));
     const match = isLoose
       ? {rank: LOOSE_RANK + rank, needsValues: true}
       : {rank, needsValues};
@@ -173,4 +178,11 @@ export function readHeader(title: string, context?: Concept): Header {
       DATE_FORMATS.find(([, format]) => format.test(text))?.[0] ?? null,
     matches: matchesOf(terms),
   };
+}
+
+/** `header` as if its title lacked `term`. */
+export function omitTerm(header: Header, term: Term): Header {
+  const terms = new Set(header.terms);
+  terms.delete(term);
+  return {...header, terms, matches: matchesOf(terms)};
 }

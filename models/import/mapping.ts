@@ -9,7 +9,8 @@ import {
 import type {Guess} from './guess';
 import {type DateMapping, guessDateOrder} from './guess-date-order';
 import {guessFields} from './guess-fields';
-import {guessSystem, guessTimeUnit} from './guess-units';
+import {guessTimeUnit} from './guess-time-unit';
+import {guessSystem} from './guess-units';
 import {type Table, valuesOf} from './table';
 import type {TimeUnit} from './values/durations';
 import {readNumber, systemOf} from './values/numbers';
@@ -47,7 +48,7 @@ function withUnits(
   return facts.map((column): ColumnMapping => {
     const {field, header, values} = column;
     if (isTimeSpan(field)) {
-      return {field, timeUnit: guessTimeUnit(column)};
+      return {field, timeUnit: guessTimeUnit(column, facts)};
     }
     const hasSystem = isMeasured(field)
       ? !fields.includes('unitSystem') ||

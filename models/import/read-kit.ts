@@ -57,9 +57,12 @@ export function kitReader(columns: ColumnsByField): FreeTextReader<Kit> {
   return (cells, remarks) => {
     const {suitType, suitThicknessMm} = suit(cells, remarks);
     const {tankMaterial, tankLitres} = tank(cells, remarks);
+    const hasOnlyThickness = cells
+      .column('suit')
+      ?.header.terms.has('thickness');
     return {
       // In a backup, a thickness alone does not make a full suit.
-      suitType: cells.isLiteral && !cells.cell('suit') ? null : suitType,
+      suitType: cells.isLiteral && hasOnlyThickness ? null : suitType,
       suitThicknessMm,
       tankMaterial,
       tankLitres,

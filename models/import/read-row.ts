@@ -50,7 +50,12 @@ function readMinutes(cells: RowCells, entryTime: string | null): number | null {
       : readDuration(cell, cells.column(field)?.timeUnit?.value ?? 'minutes');
   return minutes === null
     ? cells.flag('duration', cell ? 'unreadable' : 'missing', cell)
-    : cells.inRange('duration', 'duration', roundTo(minutes, 0));
+    : cells.inRange(
+        'duration',
+        'duration',
+        roundTo(minutes, 0),
+        cell || `${entryTime}–${exitTime}`,
+      );
 }
 
 function textsOf(cells: RowCells, field: ImportField): string[] {

@@ -10,7 +10,7 @@ import type {ColumnMapping, Mapping} from './mapping';
 import type {Row} from './rows';
 import type {Table} from './table';
 import {readChoice} from './values/free-text';
-import {readMeasure} from './values/numbers';
+import {readMeasure, systemOf} from './values/numbers';
 import {unitSystemWord} from './words/value-words';
 
 type MappedColumn = ColumnMapping & {index: number; header: Header};
@@ -19,11 +19,21 @@ export type ColumnsByField = ReadonlyMap<ImportField | null, MappedColumn[]>;
 const UNUSUAL = /[^ -~]/;
 const CONTROL_CHARACTER = /[^\t\n -~\u00a0-\uffff]/g;
 
+/** Ordered by header rank: bottom time before run time, and town before country. */
+const RANKED_FIELDS = ['duration', 'location'] as const;
+
+/** Below these, a number in a column of °F or psi was probably logged in °C or bar. */
+const MIN_IMPERIAL_VALUES: Partial<Record<MeasuredField, number>> = {
+  waterTemp: 33,
+  startPressure: 350,
+  endPressure: 150,
+};
+
 export function columnsByField(
   {headers}: Table,
   {columns}: Mapping,
 ): ColumnsByField {
-  return groupBy(
+  const byField = groupBy(
     headers.map((header, index) => ({
       field: null,
       ...columns[index],
@@ -32,6 +42,12 @@ export function columnsByField(
     })),
     column => column.field,
   );
+  for (const field of RANKED_FIELDS) {
+    const getRank = ({header}: MappedColumn): number =>
+      header.matches[field]?.rank ?? 0;
+    byField.get(field)?.sort((a, b) => getRank(a) - getRank(b));
+  }
+  return byField;
 }
 
 /** Bytes that are not UTF-8 arrive as replacement characters. */
@@ -39,7 +55,7 @@ export function hasBrokenLetters(text: string): boolean {
   return text.includes('\ufffd');
 }
 
-function tidy(cell: string, keepsLines: boolean): string {
+function normalizeText(cell: string, field: ImportField): string {
   if (!UNUSUAL.test(cell)) {
     return cell;
   }
@@ -47,8 +63,15 @@ function tidy(cell: string, keepsLines: boolean): string {
     .normalize('NFC')
     .replace(/\r\n?/g, '\n')
     .replace(CONTROL_CHARACTER, '')
-    .replace(/\u00a0/g, ' ');
-  return (keepsLines ? text : text.replace(/\s+/g, ' ')).trim();
+    .replace(/\u00a0/g, ' ')
+    .trim();
+  if (field === 'notes') {
+    return text;
+  }
+  const isList = field === 'buddy' || field === 'tags';
+  return text.replace(/\s+/g, whitespace =>
+    isList && /[\t\n]/.test(whitespace) ? ', ' : ' ',
+  );
 }
 
 /** One row's cells by field. It collects the problems met while they are read. */
@@ -65,8 +88,9 @@ export class RowCells {
     this.columns = columns;
   }
 
+  /** The field's first column that has a value in this row. */
   column(field: ImportField): MappedColumn | undefined {
-    return this.columns.get(field)?.[0];
+    return this.columns.get(field)?.find(({index}) => this.cells[index]);
   }
 
   cell(field: ImportField): string {
@@ -93,7 +117,7 @@ export class RowCells {
     const texts = [];
     for (const {index, header} of this.columns.get(field) ?? []) {
       const cell = unescapeFormula(this.cells[index] ?? '');
-      const text = this.isLiteral ? cell : tidy(cell, field === 'notes');
+      const text = this.isLiteral ? cell : normalizeText(cell, field);
       if (!isStorable(text) || (hasBrokenLetters(text) && !this.isLiteral)) {
         this.flag(field, 'brokenLetters', text);
       }
@@ -120,11 +144,12 @@ export class RowCells {
     field: ImportField,
     quantity: Quantity,
     value: number,
+    cell: string = this.cell(field),
   ): number | null {
     const {min, max} = QUANTITIES[quantity];
     return value >= min && value <= max
       ? value
-      : this.flag(field, 'outOfRange');
+      : this.flag(field, 'outOfRange', cell);
   }
 
   /** In metric units. */
@@ -135,9 +160,10 @@ export class RowCells {
     }
     const quantity = MEASURED_FIELDS[field];
     const measure = readMeasure(cell, quantity);
+    const column = this.column(field);
     const system =
       measure?.system ??
-      this.column(field)?.system?.value ??
+      column?.system?.value ??
       readChoice(this.cell('unitSystem'), unitSystemWord).value;
     if (!measure || !system) {
       return this.flag(field, 'unreadable');
@@ -150,10 +176,18 @@ export class RowCells {
     ) {
       return null;
     }
-    const value =
-      quantity === 'depth' && this.column(field)?.isNegated
-        ? -measure.value
-        : measure.value;
+    const isUnitInferred =
+      !measure.system &&
+      column?.system &&
+      !systemOf(quantity, column.header.units);
+    if (
+      isUnitInferred &&
+      system === 'imperial' &&
+      measure.value < (MIN_IMPERIAL_VALUES[field] ?? -Infinity)
+    ) {
+      return this.flag(field, 'outOfRange');
+    }
+    const value = column?.isNegated ? -measure.value : measure.value;
     return this.inRange(field, quantity, storedValue(quantity, value, system));
   }
 }

@@ -1,7 +1,13 @@
 import {DIVE_COLUMNS} from '../export/dives-csv';
 import {forEachInChunks, type Job} from '../job';
-import {findAnyTable, findHeader, type TableStart} from './find-header';
-import {type Header, readHeader} from './headers';
+import {deriveColumns} from './derived-columns';
+import {
+  findAnyTable,
+  findHeader,
+  hasRecordedCell,
+  type TableStart,
+} from './find-header';
+import type {Header} from './headers';
 import {FileRefusal, MAX_FILE_BYTES, type RefusalReason} from './refusal';
 import {type Row, splitRows} from './rows';
 import {DITTO, divingWord, NOT_RECORDED} from './words/value-words';
@@ -44,22 +50,34 @@ function repeats(headers: readonly Header[]): (row: Row) => boolean {
     titles.every(([index, title]) => plain(cells[index]) === title);
 }
 
-/** Picks the rows under the header. Samples move to columns of their own, beside their summary's. */
-function bodyPicker({
+/**
+ * Selects the rows under the header. Samples move to columns of their own,
+ * after their summary's, and any table between the two is dropped.
+ */
+function createBodySelector({
   line,
   headers,
   sampleHeaders,
 }: TableStart): (row: Row) => Row | null {
   const isHeader = repeats(headers);
   const isSampleHeader = repeats(sampleHeaders);
-  const noSummary = headers.map(() => '');
-  let isInSamples = false;
+  const emptySummary = headers.map(() => '');
+  let section: 'dives' | 'metadata' | 'samples' = 'dives';
   return row => {
     if (row.line <= line || isHeader(row) || isSampleHeader(row)) {
-      isInSamples = isSampleHeader(row);
+      section = isSampleHeader(row) ? 'samples' : 'dives';
       return null;
     }
-    return isInSamples ? {...row, cells: [...noSummary, ...row.cells]} : row;
+    if (section === 'samples') {
+      return {...row, cells: [...emptySummary, ...row.cells]};
+    }
+    if (section === 'metadata') {
+      return null;
+    }
+    if (sampleHeaders.length > 0 && hasRecordedCell(row.cells)) {
+      section = 'metadata';
+    }
+    return row;
   };
 }
 
@@ -87,32 +105,6 @@ function otherActivityTest(headers: readonly Header[]): (row: Row) => boolean {
       !depths.some(index => /[1-9]/.test(cells[index] ?? '')) &&
       !wordsOf(name).flatMap(divingWord).includes('diving')
     );
-  };
-}
-
-/** Gives a sheet with year, month and day columns one more, with the whole date. */
-function withJoinedDate(table: Table): Table {
-  const {headers, rows} = table;
-  const parts = (['year', 'month', 'day'] as const).map(part =>
-    headers.findIndex(({terms}) => terms.size === 1 && terms.has(part)),
-  );
-  if (parts.includes(-1) || headers.some(({terms}) => terms.has('date'))) {
-    return table;
-  }
-  const title = parts.map(index => headers[index]?.title).join('-');
-  return {
-    ...table,
-    headers: [{...readHeader('date'), title}, ...headers],
-    rows: rows.map(row => ({
-      ...row,
-      cells: [
-        parts
-          .map(index => row.cells[index])
-          .filter(Boolean)
-          .join('-'),
-        ...row.cells,
-      ],
-    })),
   };
 }
 
@@ -146,10 +138,10 @@ export function* readTable(file: string, anyTable: boolean): Job<Table> {
       headers[index]?.title.toLowerCase() === title.toLowerCase(),
   );
   const table: Table = {headers, rows: [], isBackup, otherActivities: 0};
-  const pickBody = bodyPicker(start);
+  const selectBodyRow = createBodySelector(start);
   const isOtherActivity = otherActivityTest(headers);
   yield* forEachInChunks(allRows, [0.7, 0.9], fileRow => {
-    const row = pickBody(fileRow);
+    const row = selectBodyRow(fileRow);
     if (row && !isBackup) {
       const above = table.rows.at(-1)?.cells;
       row.cells = row.cells.map((cell, index) =>
@@ -165,7 +157,7 @@ export function* readTable(file: string, anyTable: boolean): Job<Table> {
   if (table.rows.length === 0) {
     throw new FileRefusal('noDives');
   }
-  return withJoinedDate(table);
+  return {...table, ...deriveColumns(table)};
 }
 
 /** A column's first filled cells. */

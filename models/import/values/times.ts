@@ -59,9 +59,11 @@ export function readTime(cell: string): ClockTime | null {
   return splitOffTime(text).time;
 }
 
-/** Wraps past midnight. */
+/** Wraps past midnight, and past noon on a 12-hour clock: 12:30 to 1:15 is 45. */
 export function minutesBetween(from: ClockTime, to: ClockTime): number {
-  const minutesOf = (time: ClockTime): number =>
+  const toMinutes = (time: ClockTime): number =>
     Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-  return (minutesOf(to) - minutesOf(from) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  const wrapsAtNoon = from < '13:00' && to < '03:00';
+  const period = wrapsAtNoon ? MINUTES_PER_DAY / 2 : MINUTES_PER_DAY;
+  return (toMinutes(to) - toMinutes(from) + MINUTES_PER_DAY) % period;
 }

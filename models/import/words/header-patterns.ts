@@ -8,11 +8,11 @@ import type {ImportField} from '../fields';
 export const HEADER_PATTERNS: Record<ImportField, string> = {
   date: 'date, start date, date time, date clock, start date time, start date clock, day date, start time?, start?, day?, time?',
   sampleTime:
-    'sample time, elapsed time?, elapsed?, time?, total?, total time?',
+    'sample time, elapsed time?, elapsed?, time?, runtime?, runtime time?',
   entryTime:
     'start time, start clock, clock, time day, start?, time?, date time?',
   duration:
-    'bottom time, total bottom time, dive time, duration, time duration, water time, max time, total duration, total time, total?, time?, elapsed time?',
+    'bottom time, total bottom time, dive time, duration, time duration, water time, max time, runtime time, runtime, total runtime, total runtime time, total duration, total time, total?, time?, elapsed time?',
   exitTime: 'end time?, end clock?, end?, end date?, end date time?',
   maxDepth: 'max depth, depth, bottom depth, max water depth, sample depth',
   number: 'dive number?, number?, dive?',

@@ -13,13 +13,14 @@ const HEADER_WORDS = {
   clock: 'clock hour | uhrzeit uhr | hora | heure | tijdstip | godzina godz',
   duration:
     'duration length bt abt | dauer | duración | durée | duur | długość trwania | длительность продолжительность',
-  total: 'total run runtime tbt | gesamt | totale | totaal | całkowity | общее',
+  runtime: 'run runtime',
+  total: 'total tbt | gesamt | totale | totaal | całkowity | общее',
   elapsed: 'elapsed offset',
   sample:
     'sample | messpunkt | muestra | échantillon | meetpunt | próbki | замера',
   start:
-    'start starting begin beginning entry initial in | anfang anfangs beginn einstieg einstiegs abtauch | inicio inicial entrada | début départ entrée initiale mise | aanvang | początkow* wejści* rozpoczęcia | начал* начальное вход*',
-  end: 'end ending exit final finish out | ende ausstieg ausstiegs auftauch rest | fin salida | finale sortie | eind einde uit | końcow* wyjści* zakończenia | конец конце конечное окончания выход*',
+    'start starting begin beginning entry initial in before down | vor vorher anfang anfangs beginn einstieg einstiegs abtauch | inicio inicial entrada antes | avant début départ entrée initiale mise | aanvang | początkow* wejści* rozpoczęcia | начал* начальное вход*',
+  end: 'end ending exit final finish out after up remaining | nach nachher ende ausstieg ausstiegs auftauch rest | fin salida después | après finale sortie | eind einde uit | końcow* wyjści* zakończenia | конец конце конечное окончания выход*',
   max: 'max maximum deepest highest high | maximal* größte | máxim* | maxi | maks maksymaln* | макс максимальн*',
   min: 'min minimum lowest low coldest | minimal* | mínim* | mini | minimaln* | мин минимальн*',
   bottom:
@@ -39,17 +40,17 @@ const HEADER_WORDS = {
   location:
     'location loc | ort | ubicación localización | localisation | locatie | lokalizacja akwen | локация местоположение',
   region:
-    'region area city town island destination | stadt gebiet insel | ciudad localidad zona isla | ville île | regio stad eiland | miasto miejscowość | регион город район',
+    'region area locality city town island destination | stadt gebiet insel | ciudad localidad zona isla | ville île | regio stad eiland | miasto miejscowość | регион город район',
   country: 'country | land | país | pays | kraj | страна',
   name: 'name names title | titel bezeichnung | nombre título | nom titre | naam | nazwa tytuł | название',
   type: 'type kind | typ art | tipo | soort | rodzaj | тип вид',
-  suit: 'suit wetsuit drysuit exposure protection | anzug neopren* | traje | combinaison combi | pak | skafander skafandra pianka pianki | костюм* гидрокостюм*',
+  suit: 'suit wet wetsuit drysuit exposure protection | anzug neopren* | traje | combinaison combi | pak | skafander skafandra pianka pianki | костюм* гидрокостюм*',
   thickness:
     'thickness | dicke stärke | grosor espesor | épaisseur | dikte | grubość | толщина',
   equipment:
     'equipment gear kit | ausrüstung | equipo | équipement matériel | uitrusting | sprzęt | снаряжение',
   weight:
-    'weight weights weighting lead ballast | blei gewicht | lastre plomo plomos peso | lest lestage plomb plombs poids | lood | balast obciążenie | груз* вес',
+    'weight weights weighting wt wgt belt lead ballast | blei gewicht | lastre plomo plomos peso | lest lestage plomb plombs poids | lood | balast obciążenie | груз* вес',
   tank: 'tank tanks cylinder cyl bottle | flasche flaschen | botella tanque | bloc bouteille ballon* | fles cilinder | butla butli | баллон*',
   size: 'size volume vol capacity | größe volumen | tamaño capacidad | taille capacité | inhoud | pojemność | объём',
   material: 'material | matériau matière | materiaal | материал',
@@ -74,9 +75,9 @@ const HEADER_WORDS = {
   imperial: 'imperial',
   /** Words that turn a wanted column into another one: "Average depth", "Site rating". */
   other:
-    'avg average ave mean median planned plan limit stop deco interval cumulative cum running lap ascent descent altitude visibility vis viz id uuid gps lat latitude lon lng longitude coordinates rating signature email phone url link cert created updated modified birth | durchschnitt* durchschnittliche mittlere mittel pause sicht | media medio promedio parada | moy moyenne palier | gem gemiddeld* | śr średni* | ср средн*',
+    'avg average ave mean median planned plan limit stop deco interval cumulative cum running lap ascent descent altitude visibility vis viz weather id uuid gps lat latitude lon lng longitude coordinates rating signature email phone url link cert created updated modified birth | durchschnitt* durchschnittliche mittlere mittel pause sicht | media medio promedio parada | moy moyenne palier | gem gemiddeld* | śr średni* | ср средн*',
   filler:
-    'of the at and local reached fraction percent pct approx how log utc gmt pm deg degrees | der des am im und | de del la el en y | d du à et | van het te | w na i pod | в на и под по',
+    'of the at and local reached fraction percent pct approx actual this event how log utc gmt pm deg degrees | der des am im und | de del la el en y | d du à et | van het te | w na i pod | в на и под по',
 };
 
 export type Concept = keyof typeof HEADER_WORDS;

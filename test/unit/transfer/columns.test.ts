@@ -24,6 +24,7 @@ test.each([
   'Duiknr;Datum;Tijd;Duikstek;Plaats;Gem. diepte;Max diepte;Duiktijd;Luchttemp;Watertemperatuur;Lood;Buddy',
   'Lp.;Data;Godzina;Miejsce nurkowania;Kraj;Średnia głębokość;Głębokość maks.;Czas nurkowania;Temp. powietrza;Temperatura wody;Balast;Partner',
   '№;Дата;Время начала;Дайв-сайт;Страна;Средняя глубина;Макс. глубина;Время погружения;Температура воздуха;Температура воды, °С;Грузы, кг;Напарник',
+  'Dive;eventDate;Time down;Site;Locality;Avg depth;Depth;Actual bottom time;Air temp;H2O temp;Wt;Buddy',
   '#;Day;Time;Name;Region;Average (m);Max (m);Time;Air °C;Water °C;kg;Buddies',
 ])('%s', header => {
   const result = read(
@@ -67,6 +68,36 @@ test.each([
     'town and country',
     'Date,Site,City,Country,Depth,Time\n2024-05-21,Arch,Dahab,Egypt,20,47',
     {location: 'Dahab, Egypt'},
+  ],
+  [
+    'country before town',
+    'Date,Country,City,Depth,Time\n2024-05-21,Egypt,Dahab,20,47',
+    {location: 'Dahab, Egypt'},
+  ],
+  [
+    'entry and exit in one column',
+    'Date,Time in/out,Depth\n2024-05-21,9:00 - 9:47,20',
+    {entryTime: '09:00', bottomTimeMin: 47},
+  ],
+  [
+    'both pressures in one column',
+    'Date,Pressure (start-end),Depth,Duration\n2024-05-21,200/50,20,47',
+    {startPressureBar: 200, endPressureBar: 50},
+  ],
+  [
+    'pressures before and after',
+    'Date,Air before,Air after,Depth,Duration\n2024-05-21,200,50,20,47',
+    {startPressureBar: 200, endPressureBar: 50},
+  ],
+  [
+    'abbreviated pressures',
+    'Date,PresS,PresE,Depth,Duration\n2024-05-21,200,50,20,47',
+    {startPressureBar: 200, endPressureBar: 50},
+  ],
+  [
+    'a suit header in two words',
+    'Date,Wet suit,Depth,Duration\n2024-05-21,5mm,20,47',
+    {suitThicknessMm: 5},
   ],
   [
     'a system per row',
@@ -124,6 +155,8 @@ test.each([
   ['Depth,Duration', '18,45', 'imperial', ['maxDepthUnit']],
   ['Depth,Duration,Temp', '30,45,80', 'metric', ['maxDepthUnit']],
   ['Depth (ft),Duration,Weight', '30,45,12', 'metric', ['leadUnit']],
+  ['Depth (m),Duration,Weight', '18,45,24', 'metric', ['leadUnit']],
+  ['Depth,Duration,Temp (C)', '75,45,12', 'metric', ['maxDepthUnit']],
   ['Depth,Duration', '18,0.75', 'metric', ['durationUnit']],
   ['Depth,Duration', '18,540', 'metric', ['durationUnit']],
 ])('%s of %s for a %s diver asks %j', (header, row, units, questions) => {

@@ -86,6 +86,28 @@ describe('a row per sample', () => {
     ]);
   });
 
+  test('under a summary and a settings table is one dive', () => {
+    expect(
+      summaryOf(`Date,Duration,Max depth [m],Min temp [°C]
+28.02.2024 08:50:00,00:41:10,16.4,23
+
+Gas switches,Battery,Altitude level
+1,80,2
+
+Dive time [min:s],Depth [m],Temperature [°C]
+00:02,1.4,25
+20:00,16.2,23`),
+    ).toEqual([['2024-02-28', '08:50', 16.4, 41, 23]]);
+  });
+
+  test('under a summary with a small "Max Time" reads it as seconds', () => {
+    const text = fixture('import/summary-over-samples.csv').replace(
+      '2712',
+      '180',
+    );
+    expect(read(text).dives[0].bottomTimeMin).toBe(3);
+  });
+
   test('under summaries pasted one below the other gives each dive', () => {
     const first = fixture('import/summary-over-samples.csv');
     expect(

@@ -125,6 +125,7 @@ test.each([
   ['notCsv', '[{"date": "2024-05-01", "depth": 18, "duration": 45}]'],
   ['noDiveTable', 'Date,Description,Amount\n2024-05-01,Air fill,8.50'],
   ['noDiveTable', 'Date,Title,Distance,Time\n2024-05-01,Morning run,5,28:11'],
+  ['noDives', 'Activity Type,Date,Bottom Time\nRunning,2024-05-01,0:00'],
   ['noDives', save([HEADER])],
   ['brokenQuotes', manyRows('2024-05-01,"Arch,18,45', 300)],
   ['tooManyDives', manyRows('2024-05-01,Arch,18,45', MAX_DIVES + 1)],

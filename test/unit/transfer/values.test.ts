@@ -217,6 +217,35 @@ test('a file that writes all its depths below zero means depths', () => {
   expect(dives.map(dive => dive.maxDepthM)).toEqual([18, 12]);
 });
 
+test.each([
+  ['Temp', [80, 82, 28], 'waterTemp'],
+  ['Start pressure', [3000, 2900, 200], 'startPressure'],
+  ['End pressure', [700, 500, 50], 'endPressure'],
+])(
+  'a metric outlier in an imperial %s column is flagged',
+  (header, values, field) => {
+    const rows = values.map(
+      (value, index) => `2024-05-0${index + 1},18 m,40,${value}`,
+    );
+    const {dives} = read(`Date,Depth,Duration,${header}\n${rows.join('\n')}`);
+    expect(dives.map(dive => dive.problems)).toMatchObject([
+      [],
+      [],
+      [{field, kind: 'outOfRange'}],
+    ]);
+  },
+);
+
+test('a freezing temperature is accepted when the header states °F', () => {
+  expect(readOne({'Temp (F)': '30'}).waterTempC).toBeCloseTo(-1.11);
+});
+
+test('tabs and line breaks separate buddies', () => {
+  expect(readOne({Buddy: 'Kim Lee\t\t   Ana\nJo'}).buddy).toBe(
+    'Kim Lee, Ana, Jo',
+  );
+});
+
 test('a column may mix ways of writing', () => {
   const {dives} = read(
     'Date,Site,Depth,Duration,Tank\n2024-05-01,Arch,60 ft,1:05,AL80\n2024-05-02,ditto,12,55,12',
