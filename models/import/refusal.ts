@@ -1,12 +1,15 @@
 const MAX_FILE_MIB = 25;
 export const MAX_FILE_BYTES = MAX_FILE_MIB * 1024 * 1024;
 export const MAX_DIVES = 20_000;
+/** Bounds the memory used by a file with one row per sample. */
+export const MAX_ROWS = 1_000_000;
 
 export type RefusalReason =
   | 'empty'
   | 'notText'
   | 'notCsv'
   | 'tooLarge'
+  | 'tooManyRows'
   | 'tooManyDives'
   | 'brokenQuotes'
   | 'noDiveTable'
@@ -23,4 +26,8 @@ export class FileRefusal extends Error {
 }
 
 /** The figures that the refusal messages quote. */
-export const STATED_LIMITS = {megabytes: MAX_FILE_MIB, dives: MAX_DIVES};
+export const STATED_LIMITS = {
+  megabytes: MAX_FILE_MIB,
+  dives: MAX_DIVES,
+  rows: MAX_ROWS,
+};

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import type {Job} from '../job';
-import {FileRefusal} from './refusal';
+import {FileRefusal, MAX_ROWS} from './refusal';
 
 export interface Row {
   /** As a spreadsheet numbers it. */
@@ -18,7 +18,6 @@ export interface Layout {
 
 /** The text parsed in one go, and so also the longest row. */
 const SLICE_LENGTH = 256 * 1024;
-const MAX_ROWS = 1_000_000;
 const MAX_BROKEN_ROWS = 200;
 
 /** Surplus cells are put back into the last column, where they most often belong. */
@@ -117,7 +116,7 @@ export function* splitRows(text: string, layout: Layout): Job<Row[]> {
       throw new FileRefusal('brokenQuotes');
     }
     if (rows.length > MAX_ROWS) {
-      throw new FileRefusal('tooManyDives');
+      throw new FileRefusal('tooManyRows');
     }
   }
   return rows;

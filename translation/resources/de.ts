@@ -861,6 +861,8 @@ export const de: Translation = {
         'Die Datei ist keine CSV-Tabelle. Wähle beim Export aus der anderen App das Format CSV.',
       tooLarge:
         'Die Datei ist größer als {{megabytes}} MB. Exportiere die Tauchgänge ohne Profile oder in mehreren Teilen.',
+      tooManyRows:
+        'Die Datei hat mehr als {{rows, number}} Zeilen. Exportiere die Tauchgänge ohne Profile oder in mehreren Teilen.',
       tooManyDives:
         'Die Datei enthält mehr als {{dives, number}} Tauchgänge. Teile sie auf und importiere die Teile einzeln.',
       brokenQuotes:

@@ -840,6 +840,8 @@ export const en = {
         'This file isn’t a CSV table. Choose CSV as the format when you export from the other app.',
       tooLarge:
         'This file is larger than {{megabytes}} MB. Export the dives without their profiles, or in several parts.',
+      tooManyRows:
+        'This file has more than {{rows, number}} rows. Export the dives without their profiles, or in several parts.',
       tooManyDives:
         'This file holds more than {{dives, number}} dives. Split it and import each part.',
       brokenQuotes:

@@ -859,6 +859,8 @@ export const es: Translation = {
         'Este archivo no es una tabla CSV. Elige el formato CSV al exportar desde la otra app.',
       tooLarge:
         'Este archivo supera los {{megabytes}} MB. Exporta las inmersiones sin sus perfiles, o en varias partes.',
+      tooManyRows:
+        'Este archivo tiene más de {{rows, number}} de filas. Exporta las inmersiones sin sus perfiles, o en varias partes.',
       tooManyDives:
         'Este archivo tiene más de {{dives, number}} inmersiones. Divídelo e importa cada parte.',
       brokenQuotes:

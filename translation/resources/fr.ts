@@ -857,6 +857,8 @@ export const fr: Translation = {
         'Ce fichier n’est pas un tableau CSV. Choisissez le format CSV en exportant depuis l’autre appli.',
       tooLarge:
         'Ce fichier dépasse {{megabytes}} Mo. Exportez les plongées sans leurs profils, ou en plusieurs fois.',
+      tooManyRows:
+        'Ce fichier compte plus de {{rows, number}} de lignes. Exportez les plongées sans leurs profils, ou en plusieurs fois.',
       tooManyDives:
         'Ce fichier contient plus de {{dives, number}} plongées. Découpez-le et importez chaque partie.',
       brokenQuotes:

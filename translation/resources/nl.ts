@@ -856,6 +856,8 @@ export const nl: Translation = {
         'Dit bestand is geen CSV-tabel. Kies CSV als formaat wanneer je uit de andere app exporteert.',
       tooLarge:
         'Dit bestand is groter dan {{megabytes}} MB. Exporteer de duiken zonder duikprofielen, of in delen.',
+      tooManyRows:
+        'Dit bestand heeft meer dan {{rows, number}} rijen. Exporteer de duiken zonder duikprofielen, of in delen.',
       tooManyDives:
         'Dit bestand bevat meer dan {{dives, number}} duiken. Splits het en importeer elk deel.',
       brokenQuotes:

@@ -908,6 +908,8 @@ export const pl: Translation = {
         'To nie jest tabela CSV. Przy eksporcie z tamtej aplikacji wybierz format CSV.',
       tooLarge:
         'Ten plik ma ponad {{megabytes}} MB. Wyeksportuj nurkowania bez profili albo w kilku częściach.',
+      tooManyRows:
+        'Ten plik ma ponad {{rows, number}} wierszy. Wyeksportuj nurkowania bez profili albo w kilku częściach.',
       tooManyDives:
         'Ten plik zawiera ponad {{dives, number}} nurkowań. Podziel go i zaimportuj każdą część osobno.',
       brokenQuotes:

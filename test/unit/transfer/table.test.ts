@@ -5,6 +5,7 @@ import {
   FileRefusal,
   MAX_DIVES,
   MAX_FILE_BYTES,
+  MAX_ROWS,
 } from '../../../models/import/refusal';
 import {fixture, read} from './reading';
 
@@ -129,6 +130,7 @@ test.each([
   ['noDives', save([HEADER])],
   ['brokenQuotes', manyRows('2024-05-01,"Arch,18,45', 300)],
   ['tooManyDives', manyRows('2024-05-01,Arch,18,45', MAX_DIVES + 1)],
+  ['tooManyRows', `Sample time,Depth\n${'1,2\n'.repeat(MAX_ROWS)}`],
   ['tooLarge', 'x'.repeat(MAX_FILE_BYTES + 1)],
 ])('a file is refused as %s (%#)', (reason, text) => {
   expect(() => read(text)).toThrow(new FileRefusal(reason));
