@@ -1,9 +1,7 @@
-const forNode = {
+const nodePreset = ['@babel/preset-env', {targets: {node: 'current'}}];
+const nodeBabelOptions = {
   configFile: false,
-  presets: [
-    ['@babel/preset-env', {targets: {node: 'current'}}],
-    '@babel/preset-typescript',
-  ],
+  presets: [nodePreset, '@babel/preset-typescript'],
 };
 
 module.exports = {
@@ -13,7 +11,7 @@ module.exports = {
       displayName: 'node',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/test/native/'],
-      transform: {'\\.[jt]s$': ['babel-jest', forNode]},
+      transform: {'\\.[jt]s$': ['babel-jest', nodeBabelOptions]},
       moduleNameMapper: {
         '^node-pg-migrate$': '<rootDir>/test/support/node-pg-migrate.js',
       },
@@ -23,8 +21,17 @@ module.exports = {
       displayName: 'native',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
-      // The native libraries ship modules or TypeScript, as Metro takes them.
-      transformIgnorePatterns: ['node_modules/(?!(@[^/]+/|@)?react-native)'],
+      // React Native's preset leaves `import()` to Metro; `nodePreset` compiles it to `require`.
+      transform: {
+        '^(?!.*node_modules).+\\.tsx?$': [
+          'babel-jest',
+          {presets: [nodePreset]},
+        ],
+      },
+      // These libraries are published as ES modules or TypeScript.
+      transformIgnorePatterns: [
+        'node_modules/(?!(@[^/]+/|@)?react-(native|navigation))',
+      ],
     },
   ],
 };
