@@ -1,4 +1,4 @@
-import {exists} from '@dr.pogodin/react-native-fs';
+import {exists, stat} from '@dr.pogodin/react-native-fs';
 import BlobUtil, {
   type FetchBlobResponse,
   type ReactNativeBlobUtilResponseInfo,
@@ -29,18 +29,33 @@ function cancelOnStall(
     .finally(() => clearTimeout(timer));
 }
 
+/** `name` must be in lower case. */
+function getHeader(response: FetchBlobResponse, name: string): string | null {
+  const headers = Object.entries<string>(response.info().headers);
+  return headers.find(([key]) => key.toLowerCase() === name)?.[1] ?? null;
+}
+
 function toAnswer(response: FetchBlobResponse, body: string): TransferAnswer {
-  // These come in an event of their own, which the library does not wait for.
-  const {status, headers = {}}: Partial<ReactNativeBlobUtilResponseInfo> =
-    response.info();
+  // The status and headers arrive in a separate event, which the library does not await.
+  const {status}: Partial<ReactNativeBlobUtilResponseInfo> = response.info();
   if (status === undefined) {
-    throw new Error('The answer came without a status.');
+    throw new Error('The response has no HTTP status.');
   }
-  const [, contentType = null] =
-    Object.entries<string>(headers).find(
-      ([name]) => name.toLowerCase() === 'content-type',
-    ) ?? [];
-  return {status, contentType, body};
+  return {status, contentType: getHeader(response, 'content-type'), body};
+}
+
+/** On iOS the library ignores write errors, so a full disk truncates the file silently. */
+async function assertFileComplete(
+  response: FetchBlobResponse,
+  path: string,
+): Promise<void> {
+  const contentLength = getHeader(response, 'content-length');
+  const {size} = await stat(path);
+  if (contentLength !== null && size !== Number(contentLength)) {
+    throw new Error(
+      `The downloaded file has ${size} bytes, but Content-Length is ${contentLength}.`,
+    );
+  }
 }
 
 export function createTransfer(scratch: Scratch): FileTransfer {
@@ -78,6 +93,8 @@ export function createTransfer(scratch: Scratch): FileTransfer {
         const response = await cancelOnStall(
           BlobUtil.config({...OPTIONS, path: received}).fetch('GET', url, {
             Authorization: `Bearer ${accessToken}`,
+            // Without compression, Content-Length equals the file size.
+            'Accept-Encoding': 'identity',
           }),
         );
         const answer = toAnswer(response, '');
@@ -85,6 +102,7 @@ export function createTransfer(scratch: Scratch): FileTransfer {
           answer.status === 200 &&
           /^image\//i.test(answer.contentType ?? '')
         ) {
+          await assertFileComplete(response, received);
           await moveIntoStore(received, path);
         }
         return answer;

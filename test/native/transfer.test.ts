@@ -88,6 +88,24 @@ test('a download that breaks off leaves nothing', async () => {
   expect(filesOnPhone()).toEqual([]);
 });
 
+test('a download that matches its Content-Length is stored', async () => {
+  const headers = {'Content-Type': 'image/png', 'Content-Length': '8'};
+  fetchBlob.mockImplementation(answering(200, headers, '12345678'));
+
+  await startApp().transfer.download(REQUEST);
+  expect(filesOnPhone()).toEqual([STORED]);
+});
+
+test('a download that a full disk truncated is rejected', async () => {
+  const headers = {'Content-Type': 'image/png', 'Content-Length': '8'};
+  fetchBlob.mockImplementation(answering(200, headers, '1234'));
+
+  await expect(startApp().transfer.download(REQUEST)).rejects.toThrow(
+    'has 4 bytes, but Content-Length is 8',
+  );
+  expect(filesOnPhone()).toEqual([]);
+});
+
 test('a slow transfer goes on, and one that stalls for a minute is given up', async () => {
   jest.useFakeTimers();
   const outcome = startApp()
