@@ -25,7 +25,7 @@ interface Props extends DateChoice {
 function labels(marksSelection: boolean): CalendarComponents {
   return {
     Weekday: ({name}) => (
-      <Text variant="caption" color="quiet">
+      <Text variant="caption" color="quiet" maxFontSizeMultiplier={1.3}>
         {name.min}
       </Text>
     ),
