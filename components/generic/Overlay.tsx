@@ -1,5 +1,11 @@
-import {createContext, type ReactElement, type ReactNode} from 'react';
 import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+} from 'react';
+import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -21,9 +27,9 @@ interface Props {
 }
 
 /**
- * Dims the screen behind its children while it is rendered. A tap outside and
- * Android's back button close it. iOS shows a second one only if it is
- * rendered inside the first.
+ * Dims the screen behind its children while it is rendered. A tap outside,
+ * Android's back button and VoiceOver's escape gesture call `onClose`. iOS
+ * presents a second overlay only if it is rendered inside the first.
  */
 export function Overlay({
   label,
@@ -33,6 +39,8 @@ export function Overlay({
   children,
 }: Props): ReactElement {
   const styles = useStyles();
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent
@@ -43,7 +51,12 @@ export function Overlay({
       visible={!onFadedOut}
       onDismiss={onFadedOut}
       onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // A flattened view would not receive its children's escape gesture.
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={[styles.scrim, style]}>
         <Pressable
           aria-hidden
           tabIndex={-1}

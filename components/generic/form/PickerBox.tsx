@@ -1,7 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 import {type Glyph, Icon} from '../Icon';
 import {Column} from '../Layout';
 import {Text} from '../Text';
@@ -27,14 +26,11 @@ export function PickerBox({
   const [isOpen, setOpen] = useState(false);
   const shown = value ?? placeholder ?? t('common.choose');
 
-  function open(): void {
-    Keyboard.dismiss();
-    setOpen(true);
-  }
-
   return (
     <FieldFrame {...labelling}>
-      <Touchable aria-label={`${labelling.label}: ${shown}`} onPress={open}>
+      <Touchable
+        aria-label={`${labelling.label}: ${shown}`}
+        onPress={() => setOpen(true)}>
         <FieldBox isFocused={isOpen} isInvalid={Boolean(labelling.error)}>
           <Column fill>
             <Text color={value ? 'text' : 'quiet'}>{shown}</Text>
