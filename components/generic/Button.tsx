@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {
   ActivityIndicator,
+  Platform,
   type StyleProp,
   StyleSheet,
   type ViewStyle,
@@ -46,6 +47,8 @@ export function Button({
   return (
     <Touchable
       aria-busy={busy}
+      // Without a label, Android sets the content description to "busy" and never resets it.
+      aria-label={Platform.OS === 'android' ? label : undefined}
       disabled={disabled || busy}
       onPress={() => onPress()}
       style={[

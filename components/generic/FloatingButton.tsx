@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
+import {Keyboard} from 'react-native';
 import {PAGE_MARGIN, radius, space} from '../../stylesheets/tokens';
 import {themedStyles} from '../../stylesheets/use-theme';
 import {Button, type ButtonProps} from './Button';
@@ -9,8 +10,23 @@ export const FLOATING_CLEARANCE = 88;
 
 export type FloatingAction = Pick<ButtonProps, 'label' | 'onPress'>;
 
-export function FloatingButton(action: FloatingAction): ReactElement {
-  return <Button icon={Plus} style={useStyles().floating} {...action} />;
+export function FloatingButton({label, onPress}: FloatingAction): ReactElement {
+  const styles = useStyles();
+
+  function handlePress(): void {
+    // The next screen's KeyboardAvoidingView would ignore a keyboard that is already open.
+    Keyboard.dismiss();
+    onPress();
+  }
+
+  return (
+    <Button
+      icon={Plus}
+      label={label}
+      style={styles.floating}
+      onPress={handlePress}
+    />
+  );
 }
 
 const useStyles = themedStyles(theme => ({
