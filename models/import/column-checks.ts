@@ -42,6 +42,17 @@ const VALUE_TESTS: Partial<Record<ImportField, (cell: string) => boolean>> = {
   },
 };
 
+const MIN_FULL_TANK_PSI = 1800;
+
+/** Under a bare "In" or "Start", 2200 is a pressure rather than 22:00. */
+function holdsStartPsi({header, values}: Column): boolean {
+  return (
+    header.terms.size === 1 &&
+    header.terms.has('start') &&
+    values.every(cell => (readNumber(cell) ?? 0) >= MIN_FULL_TANK_PSI)
+  );
+}
+
 /** A bare "Time" is the time of day, unless its values look more like durations. */
 function holdsEntryTimes(column: Column, columns: readonly Column[]): boolean {
   const {header, values} = column;
@@ -51,6 +62,7 @@ function holdsEntryTimes(column: Column, columns: readonly Column[]): boolean {
   );
   if (
     times.length <= spans.length * 4 ||
+    holdsStartPsi(column) ||
     header.units.some(unit => unit === 'minutes' || unit === 'seconds')
   ) {
     return false;

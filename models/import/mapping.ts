@@ -43,7 +43,9 @@ function withUnits(
 ): ColumnMapping[] {
   const facts = table.headers.map((header, index) => {
     const field = fields[index] ?? null;
-    return {field, header, values: field ? valuesOf(table, index) : []};
+    // One late "1:05" can change how a whole duration column is read.
+    const limit = field === 'duration' ? Infinity : undefined;
+    return {field, header, values: field ? valuesOf(table, index, limit) : []};
   });
   return facts.map((column): ColumnMapping => {
     const {field, header, values} = column;

@@ -100,6 +100,11 @@ test.each([
     {suitThicknessMm: 5},
   ],
   [
+    'a psi value that parses as a time',
+    'Date,In,Depth,Duration\n2024-05-21,2200,20,47',
+    {entryTime: null},
+  ],
+  [
     'a system per row',
     'Date,Units,Depth,Duration\n2024-05-21,Imperial,65.62,47',
     {maxDepthM: 20},

@@ -55,6 +55,11 @@ test('1:05 among bare minutes is h:mm', () => {
   ]);
 });
 
+test('the unit is inferred from every row of a long file', () => {
+  const text = `Date,Depth,Duration\n${'2024-05-01,18,45\n'.repeat(300)}2024-05-02,18,1:05`;
+  expect(read(text).dives.at(-1).bottomTimeMin).toBe(65);
+});
+
 test('a dive time in seconds is not an entry time', () => {
   expect(readMinutes('Dive time', ['1800', '2100'])).toEqual([30, 35]);
 });
