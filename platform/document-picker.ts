@@ -8,7 +8,7 @@ import {
   types,
 } from '@react-native-documents/picker';
 import type {DocumentPick, DocumentPicker} from '../services/ports';
-import {folderOf, fromFileUri, removeIfPresent} from './folders';
+import {getParentDirectory, fromFileUri, removeIfPresent} from './file-system';
 
 async function readPicked(
   file: DocumentPickerResponse,
@@ -41,7 +41,7 @@ async function readPicked(
     return {outcome: 'picked', name, text: await readFile(path, 'utf8')};
   } finally {
     // Each copy has a folder of its own.
-    await removeIfPresent(folderOf(path));
+    await removeIfPresent(getParentDirectory(path));
   }
 }
 

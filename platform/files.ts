@@ -14,7 +14,7 @@ import {
   removeIfPresent,
   storedPath,
   toFileUri,
-} from './folders';
+} from './file-system';
 import type {Scratch} from './scratch';
 
 export function createFiles(scratch: Scratch): FileStore {

@@ -10,7 +10,7 @@ import type {
   Notifier,
   Reminder,
 } from '../services/ports';
-import {installMarker} from './folders';
+import {createInstallFlag} from './install-flag';
 
 const CHANNEL_ID = 'reminders';
 /** iOS holds no more for one app. */
@@ -24,7 +24,7 @@ const PERMISSIONS: Record<AuthorizationStatus, NotificationPermission> = {
   [AuthorizationStatus.PROVISIONAL]: 'granted',
 };
 
-const hasAsked = installMarker('notifications-asked');
+const promptShownFlag = createInstallFlag('notifications-asked');
 
 async function toPermission(
   settings: NotificationSettings,
@@ -35,7 +35,7 @@ async function toPermission(
     permission === 'denied' &&
     Platform.OS === 'android' &&
     Platform.Version >= ANDROID_13 &&
-    !(await hasAsked.isSet());
+    !(await promptShownFlag.isSet());
   return awaitsPrompt ? 'unasked' : permission;
 }
 
@@ -77,7 +77,7 @@ export function createNotifier(): Notifier {
 
     async requestPermission() {
       const settings = await notifee.requestPermission();
-      await hasAsked.set();
+      await promptShownFlag.set();
       return toPermission(settings);
     },
 

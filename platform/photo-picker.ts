@@ -5,7 +5,7 @@ import {
   launchImageLibrary,
 } from 'react-native-image-picker';
 import type {PhotoPick, PhotoPicker, PickedPhoto} from '../services/ports';
-import {fromFileUri,toFileUri} from './folders';
+import {fromFileUri, toFileUri} from './file-system';
 import type {Scratch} from './scratch';
 
 const PROBLEMS: Record<ErrorCode, PhotoPick['problem']> = {

@@ -1,5 +1,5 @@
 import {CachesDirectoryPath, mkdir} from '@dr.pogodin/react-native-fs';
-import {removeIfPresent} from './folders';
+import {removeIfPresent} from './file-system';
 
 /** On Android, react-native-share's FileProvider serves the cache and no other private folder. */
 const ROOT = `${CachesDirectoryPath}/scratch`;

@@ -8,17 +8,17 @@ import {
 } from 'react-native-keychain';
 import {createQueue, type Queue} from '../models/queue';
 import type {SecretStore} from '../services/ports';
-import {installMarker} from './folders';
+import {createInstallFlag} from './install-flag';
 
-const keychainIsOurs = installMarker('keychain-claimed');
+const keychainClearedFlag = createInstallFlag('keychain-claimed');
 
 /** iOS keeps the keychain when an app is deleted, which would sign its next user in. */
 async function forgetEarlierInstall(): Promise<void> {
-  if (!(await keychainIsOurs.isSet())) {
+  if (!(await keychainClearedFlag.isSet())) {
     for (const service of await getAllGenericPasswordServices()) {
       await resetGenericPassword({service});
     }
-    await keychainIsOurs.set();
+    await keychainClearedFlag.set();
   }
 }
 

@@ -2,7 +2,7 @@ import {writeFile} from '@dr.pogodin/react-native-fs';
 import {fromByteArray} from 'base64-js';
 import Share from 'react-native-share';
 import type {SharedFile, ShareSheet} from '../services/ports';
-import {removeIfPresent, toFileUri} from './folders';
+import {removeIfPresent, toFileUri} from './file-system';
 import type {Scratch} from './scratch';
 
 /** On Android the receiving app may read a file well after the sheet has closed. */

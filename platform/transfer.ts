@@ -5,7 +5,7 @@ import BlobUtil, {
   type StatefulPromise,
 } from 'react-native-blob-util';
 import type {FileTransfer, TransferAnswer} from '../services/ports';
-import {moveIntoStore, storedPath} from './folders';
+import {moveIntoStore, storedPath} from './file-system';
 import type {Scratch} from './scratch';
 
 const STALL_MS = 60_000;

@@ -4,14 +4,13 @@ import {
   mkdir,
   moveFile,
   unlink,
-  writeFile,
 } from '@dr.pogodin/react-native-fs';
 
-const ROOT = `${DocumentDirectoryPath}/leadline`;
+export const APP_DIRECTORY = `${DocumentDirectoryPath}/leadline`;
 
 /** Where a `FileStore` path is today. */
 export function storedPath(path: string): string {
-  return `${ROOT}/files/${path}`;
+  return `${APP_DIRECTORY}/files/${path}`;
 }
 
 export function toFileUri(path: string): string {
@@ -23,7 +22,7 @@ export function fromFileUri(uri: string): string {
   return decodeURIComponent(uri.replace(/^file:\/\//, ''));
 }
 
-export function folderOf(path: string): string {
+export function getParentDirectory(path: string): string {
   return path.slice(0, path.lastIndexOf('/'));
 }
 
@@ -37,33 +36,16 @@ export async function removeIfPresent(path: string): Promise<void> {
   }
 }
 
-/** The database is in no backup, and card photos should not be in one without it. */
-function makeFolderFor(path: string): Promise<void> {
-  return mkdir(folderOf(path), {NSURLIsExcludedFromBackupKey: true});
+/** Excludes the directory from iOS backups, as the database is excluded too. */
+export function createParentDirectory(path: string): Promise<void> {
+  return mkdir(getParentDirectory(path), {NSURLIsExcludedFromBackupKey: true});
 }
 
 /** Files enter the store by a move, so that none is ever there in part. */
 export async function moveIntoStore(from: string, path: string): Promise<void> {
   const target = storedPath(path);
-  await makeFolderFor(target);
+  await createParentDirectory(target);
   // iOS refuses to move over a file.
   await removeIfPresent(target);
   await moveFile(from, target);
-}
-
-interface Marker {
-  isSet(): Promise<boolean>;
-  set(): Promise<void>;
-}
-
-/** A fact about this install: it outlasts a sign-out, but not the app. */
-export function installMarker(name: string): Marker {
-  const path = `${ROOT}/${name}`;
-  return {
-    isSet: () => exists(path),
-    async set() {
-      await makeFolderFor(path);
-      await writeFile(path, '');
-    },
-  };
 }
