@@ -61,7 +61,8 @@ export function RentalSizeField({
       placeholder={t('trips.rentals.noSize')}
       value={shown ?? ''}
       onChangeText={enter}>
-      {shown === null && (
+      {/* For `other`, the text must name the item, which no suggestion does. */}
+      {shown === null && category !== 'other' && (
         <Suggestions
           names={[...offeredSizes(category, profile), oneSizeText]}
           onPick={enter}

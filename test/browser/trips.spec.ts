@@ -109,6 +109,20 @@ test('the PDF keeps its language after a warning is fixed', async ({
   expect(readPdfPages(pdf.bytes)[0]).toContain('Seite 1 von 1');
 });
 
+test('an “Other” rental is not offered “One size”, which would name no item', async ({
+  phone,
+  page,
+}) => {
+  const {button, field} = logbookOn(page);
+  await phone.seed([azores({rentals: [{category: 'other'}]})]);
+  await phone.signIn();
+  await openAzores(phone);
+  await row(page, 'Rentals').click();
+
+  await expect(field('Other item and its size')).toBeVisible();
+  await expect(button('One size')).toBeHidden();
+});
+
 test('a failed share shows an error and can be retried', async ({
   phone,
   page,
