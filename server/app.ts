@@ -17,6 +17,11 @@ export function createApp(context: ServerContext): Express {
   app.disable('x-powered-by');
   // Helmet's other headers protect web pages, and this server has none.
   app.use(strictTransportSecurity(), xContentTypeOptions());
+  // iOS would write responses to its URL cache, which a sign-out does not clear.
+  app.use((_request, response, next) => {
+    response.setHeader('Cache-Control', 'no-store');
+    next();
+  });
 
   app.get('/health', async (_request, response) => {
     await query(context.pool, 'SELECT 1');

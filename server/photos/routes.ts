@@ -69,13 +69,9 @@ export function photoRoutes(context: ServerContext): Router {
         accountOf(response).id,
         id,
       );
-      const headers = {
-        'Content-Type': contentType,
-        'Cache-Control': 'no-store',
-      };
       response.sendFile(
         file,
-        {headers, dotfiles: 'allow'},
+        {headers: {'Content-Type': contentType}, dotfiles: 'allow'},
         (error?: NodeJS.ErrnoException) => {
           if (error && error.code !== 'ECONNABORTED') {
             next(error.code === 'ENOENT' ? photoNotFound() : error);

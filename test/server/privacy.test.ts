@@ -88,6 +88,21 @@ test('requests that race a deletion leave nothing behind', async () => {
   expect(server.logs.join()).not.toContain('"status":5');
 });
 
+test('no response may be stored in an HTTP cache', async () => {
+  const caller = await busyCaller();
+  const responses = [
+    await caller.download(caller.photo.id),
+    await server.request('GET', '/assistant/status', caller),
+    await server.post('/auth/refresh', {refreshToken: caller.refreshToken}),
+  ];
+  expect(
+    responses.map(({status, headers}) => [
+      status,
+      headers.get('cache-control'),
+    ]),
+  ).toEqual(Array(3).fill([200, 'no-store']));
+});
+
 test('the database holds no code or token', async () => {
   const {secrets} = await busyCaller();
   const stored = JSON.stringify(await server.dump());
