@@ -90,9 +90,12 @@ export async function ensureDevDatabase(): Promise<string> {
   return url;
 }
 
-export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
+/** `sqlOptions` is appended to CREATE DATABASE. */
+export async function createThrowawayDatabase(
+  sqlOptions: string = '',
+): Promise<ThrowawayDatabase> {
   const name = `leadline_test_${randomBytes(6).toString('hex')}`;
-  await administer(`CREATE DATABASE ${name}`);
+  await administer(`CREATE DATABASE ${name} ${sqlOptions}`);
   return {
     url: withDatabase(configuredUrl(), name),
     drop: () => administer(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),

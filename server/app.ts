@@ -27,7 +27,7 @@ export function createApp(context: ServerContext): Express {
     await query(context.pool, 'SELECT 1');
     response.json({ok: true});
   });
-  app.use('/auth', authRoutes(context));
+  app.use(authRoutes(context));
 
   // Every route below this line is private.
   app.use(requireAccount(context));

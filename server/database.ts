@@ -91,3 +91,16 @@ export function transaction<Result>(
     }
   });
 }
+
+/** Throws unless the database can store all of Unicode: one unsupported character would fail a whole sync page on every retry. */
+export async function checkEncoding(pool: Pool): Promise<void> {
+  const [row] = await query<{server_encoding: string}>(
+    pool,
+    'SHOW server_encoding',
+  );
+  const encoding = row?.server_encoding;
+  // SQL_ASCII stores UTF-8 bytes without conversion.
+  if (encoding !== 'UTF8' && encoding !== 'SQL_ASCII') {
+    throw new Error(`the database's encoding is ${encoding}, expected UTF8`);
+  }
+}

@@ -1,27 +1,26 @@
 import {once} from 'node:events';
 import {access, constants, mkdir} from 'node:fs/promises';
 import {createServer, type Server} from 'node:http';
-import {setTimeout as sleep} from 'node:timers/promises';
 import {pino} from 'pino';
-import {HOUR_MS, SECOND_MS} from '../models/calendar';
+import {SECOND_MS} from '../models/calendar';
 import {createApp} from './app';
 import {createChatModel} from './assistant/chat-model';
 import type {ServerContext} from './context';
-import {createPool} from './database';
+import {checkEncoding, createPool} from './database';
 import {DEFAULT_LIMITS} from './limits';
-import {logFailure} from './logging';
+import {describeError} from './logging';
 import {createSmtpMailer} from './mail/mailer';
 import {migrate} from './migrate';
 import {restrictImageLibrary} from './photos/clean-image';
 import {readSettings, type Settings} from './settings';
-import {sweep} from './sweep';
+import {sweepHourly} from './sweep';
 
 const SHUTDOWN_GRACE_MS = 20 * SECOND_MS;
 const IDLE_CHECK_MS = 100;
 
-function blame(setting: string): (error: NodeJS.ErrnoException) => never {
-  return ({message, code}) => {
-    throw new Error(`${setting} cannot be used: ${message || code}`);
+function rejectSetting(setting: string): (error: unknown) => never {
+  return error => {
+    throw new Error(`${setting} cannot be used: ${describeError(error)}`);
   };
 }
 
@@ -29,10 +28,14 @@ async function prepareContext(settings: Settings): Promise<ServerContext> {
   const logger = pino();
   await mkdir(settings.PHOTO_DIR, {recursive: true})
     .then(() => access(settings.PHOTO_DIR, constants.W_OK))
-    .catch(blame('PHOTO_DIR'));
-  await migrate(settings.DATABASE_URL, logger).catch(blame('DATABASE_URL'));
+    .catch(rejectSetting('PHOTO_DIR'));
+  await migrate(settings.DATABASE_URL, logger).catch(
+    rejectSetting('DATABASE_URL'),
+  );
+  const pool = createPool(settings.DATABASE_URL, logger);
+  await checkEncoding(pool).catch(rejectSetting('DATABASE_URL'));
   return {
-    pool: createPool(settings.DATABASE_URL, logger),
+    pool,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     model: createChatModel(settings),
     photoDirectory: settings.PHOTO_DIR,
@@ -41,18 +44,6 @@ async function prepareContext(settings: Settings): Promise<ServerContext> {
     now: Date.now,
     logger,
   };
-}
-
-async function sweepHourly(
-  context: ServerContext,
-  signal: AbortSignal,
-): Promise<void> {
-  while (!signal.aborted) {
-    await sweep(context).catch(error =>
-      logFailure(context.logger, 'sweep failed', error),
-    );
-    await sleep(HOUR_MS, undefined, {signal}).catch(() => {});
-  }
 }
 
 /** Takes no new requests, and gives those under way time to finish. */
@@ -77,7 +68,7 @@ async function main(): Promise<void> {
 
   const app = createApp(context).set('trust proxy', settings.TRUST_PROXY);
   const server = createServer(app).listen(settings.PORT, settings.HOST);
-  await once(server, 'listening').catch(blame('HOST or PORT'));
+  await once(server, 'listening').catch(rejectSetting('HOST or PORT'));
 
   const stopping = new AbortController();
   process.on('SIGINT', () => stopping.abort());

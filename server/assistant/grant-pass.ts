@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {pino} from 'pino';
 import {emailSchema} from '../../models/api';
 import {createPool, query} from '../database';
+import {describeError} from '../logging';
 import {recordPass} from './passes';
 
 async function main(): Promise<void> {
@@ -31,6 +32,6 @@ async function main(): Promise<void> {
 }
 
 main().catch((error: Error) => {
-  console.error(error.message);
+  console.error(describeError(error.cause ?? error));
   process.exit(1);
 });

@@ -1,5 +1,6 @@
 import {createTransport} from 'nodemailer';
 import {SECOND_MS} from '../../models/calendar';
+import {describeError} from '../logging';
 
 export interface Mail {
   to: string;
@@ -24,7 +25,14 @@ export function createSmtpMailer(url: string, from: string): Mailer {
   });
   return {
     async send(mail) {
-      await transport.sendMail({...mail, from});
+      await transport.sendMail({...mail, from}).catch((error: unknown) => {
+        // The error is logged, and an SMTP reply may quote the address or the subject's code.
+        throw new Error(
+          String(describeError(error))
+            .replaceAll(mail.to, '[recipient]')
+            .replaceAll(mail.subject, '[subject]'),
+        );
+      });
     },
   };
 }

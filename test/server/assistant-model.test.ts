@@ -123,7 +123,7 @@ test.each([
     completion('Go, but never', {finish: 'length'}),
     'cut off',
   ],
-  ['a dropped connection', response => response.destroy(), 'fetch failed'],
+  ['a dropped connection', response => response.destroy(), 'other side closed'],
   ['silence', () => {}, 'timeout'],
   ['half a body', response => response.write('{"choices":'), 'timeout'],
 ])(

@@ -1,5 +1,6 @@
 import {once} from 'node:events';
 import {request} from 'node:http';
+import {createThrowawayDatabase} from '../../dev/postgres';
 import {DAY_MS} from '../../models/calendar';
 import {scripts} from '../../package.json';
 import {newEmail, outcomeOf, tally} from '../support/api-client';
@@ -9,6 +10,7 @@ import {
   BUILT_SERVER,
   createDeployment,
   type Deployment,
+  REJECTED_EMAIL,
 } from '../support/deployment';
 import {startModelServer} from '../support/model-server';
 import {plainImage, wireDive, wirePhoto} from '../support/wire-records';
@@ -88,6 +90,30 @@ test('the built server answers with the model that its settings name', async () 
     .ask()
     .finally(model.close);
   expect(body.destinationIds).toEqual(['bonaire']);
+});
+
+test('logs why a mail was refused, without the recipient', async () => {
+  const server = await deployment.start(BUILT_SERVER);
+  await server.post('/auth/code', {email: REJECTED_EMAIL});
+
+  const {output} = await server.stop('SIGTERM');
+  expect(output).toContain('"route":"/auth/code"');
+  expect(output).toContain('user unknown');
+  expect(output).not.toContain(REJECTED_EMAIL);
+});
+
+test('refuses to start on a database that cannot store all of Unicode', async () => {
+  const database = await createThrowawayDatabase(
+    "TEMPLATE template0 ENCODING 'LATIN1' LOCALE 'C'",
+  );
+  const {exited} = deployment.launch(BUILT_SERVER, {
+    DATABASE_URL: database.url,
+  });
+
+  expect(await exited.finally(database.drop)).toEqual({
+    code: 1,
+    output: expect.stringContaining('encoding is LATIN1, expected UTF8'),
+  });
 });
 
 test('finishes a request under way before it shuts down', async () => {

@@ -18,6 +18,8 @@ const ROOT = path.join(__dirname, '../..');
 
 export const BUILT_SERVER = ['dist/server/main.js'];
 export const SOURCE_SERVER = ['--import', 'tsx', 'server/main.ts'];
+/** The SMTP listener refuses this recipient, and quotes it as Postfix does. */
+export const REJECTED_EMAIL = 'no-mailbox@example.com';
 
 export async function buildServer(): Promise<void> {
   await promisify(execFile)('npm', ['run', 'build'], {cwd: ROOT});
@@ -28,6 +30,12 @@ async function listenForMail(inbox: Inbox) {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo: ({address}, _session, done) =>
+      done(
+        address === REJECTED_EMAIL
+          ? new Error(`<${address}>: user unknown`)
+          : null,
+      ),
     async onData(stream, {envelope}, done) {
       const {from, subject = '', text = ''} = await simpleParser(stream);
       senders.push(String(from?.text));
