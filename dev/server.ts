@@ -104,8 +104,9 @@ export async function createDevApi({
       .use(createApp(context)),
     seed: (email, edits) => seedAccount(context, email, edits),
     hasRecords: async email => (await accountFor(email)).recordCount > 0,
-    storePhoto: async (email, id, image) =>
-      storePhoto(context, (await accountFor(email)).id, id, image),
+    storePhoto: async (email, id, image) => {
+      await storePhoto(context, (await accountFor(email)).id, id, image);
+    },
     close: () => pool.end(),
   };
 }

@@ -69,11 +69,11 @@ export async function openAccount({
     api,
     now,
     async syncPhotos() {
-      const [round] = await Promise.all([
+      const [retryInMs] = await Promise.all([
         uploadDuePhotos(photoFiles),
         downloads.catchUp(),
       ]);
-      return round;
+      return retryInMs;
     },
   });
   // A clean-up that fails costs only space, and the next start tries again.

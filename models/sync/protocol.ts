@@ -41,6 +41,8 @@ export interface SyncRequest {
   protocol: typeof PROTOCOL_VERSION;
   cursor: number;
   anchor: string | null;
+  /** The anchor of the device's last photo upload, if no sync has confirmed it. */
+  uploadAnchor?: string | null;
   changes: SyncRecord[];
 }
 

@@ -15,7 +15,7 @@ export async function saveUnderNewAnchor(
   db: PoolClient,
   account: Account,
   now: number,
-): Promise<Account> {
+): Promise<Account & {anchor: string}> {
   const anchor = randomUUID();
   await query(
     db,

@@ -14,14 +14,15 @@ export function photoNotFound(): ApiError {
   return new ApiError('not_found', 'This account has no such photo.');
 }
 
-function keepFile(
+function commitFile(
   {pool, photoDirectory, limits, now}: ServerContext,
   accountId: string,
   id: string,
   {file, format, bytes}: {file: string; format: string; bytes: number},
-): Promise<void> {
+): Promise<string> {
   return transaction(pool, async db => {
-    await saveUnderNewAnchor(db, await lockAccount(db, accountId), now());
+    const account = await lockAccount(db, accountId);
+    const {anchor} = await saveUnderNewAnchor(db, account, now());
     const [photo] = await query<{otherBytes: number}>(
       db,
       `SELECT (
@@ -47,22 +48,30 @@ function keepFile(
       [accountId, id, format, bytes],
     );
     await copyWhole(file, photoPath(photoDirectory, accountId, id));
+    return anchor;
   });
 }
 
-/** Stores the file of a photo whose record has synced. A repeat replaces it and is counted once. */
+/**
+ * Stores the file of a photo whose record has synced, and returns the commit's
+ * anchor. A repeat replaces the file and is counted once.
+ */
 export async function storePhoto(
   context: ServerContext,
   accountId: string,
   id: string,
   source: string | Uint8Array,
-): Promise<void> {
+): Promise<string> {
   const image = await cleanImage(source, context.limits.photoPixels);
   const scratch = await mkdtemp(path.join(tmpdir(), 'leadline-'));
   try {
     const file = path.join(scratch, id);
     const bytes = await writeImage(image, file);
-    await keepFile(context, accountId, id, {file, format: image.format, bytes});
+    return await commitFile(context, accountId, id, {
+      file,
+      format: image.format,
+      bytes,
+    });
   } finally {
     await rm(scratch, {recursive: true});
   }

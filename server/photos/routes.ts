@@ -53,8 +53,13 @@ export function photoRoutes(context: ServerContext): Router {
         }
         try {
           const {id} = parseRequest(formSchema, body);
-          await storePhoto(context, accountOf(response).id, id, file.path);
-          response.json({remoteUrl: `/photos/${id}`});
+          const anchor = await storePhoto(
+            context,
+            accountOf(response).id,
+            id,
+            file.path,
+          );
+          response.json({remoteUrl: `/photos/${id}`, anchor});
         } finally {
           await rm(file.path, {force: true});
         }

@@ -10,6 +10,7 @@ const versionSchema = z.object({protocol: z.number()});
 const exchangeSchema = z.object({
   cursor: z.int().min(0),
   anchor: text().nullable(),
+  uploadAnchor: text().nullish(),
   changes: z.array(z.custom<Json>()),
 });
 export type Exchange = z.output<typeof exchangeSchema>;

@@ -27,11 +27,12 @@ interface PushOutcome {
 async function sharesHistory(
   {pool}: ServerContext,
   account: Account,
-  {cursor, anchor}: Exchange,
+  {cursor, anchor, uploadAnchor}: Exchange,
 ): Promise<boolean> {
   return (
     cursor <= account.version &&
-    (anchor === null || hasAnchor(pool, account, anchor))
+    (!anchor || (await hasAnchor(pool, account, anchor))) &&
+    (!uploadAnchor || (await hasAnchor(pool, account, uploadAnchor)))
   );
 }
 

@@ -4,11 +4,11 @@ import type {FileTransfer} from '../ports';
 import type {ApiClient} from './api-client';
 import {ApiError, readAnswer, throwUnreachable} from './api-error';
 
-const uploadedSchema = z.object({remoteUrl: z.string()});
+const uploadedSchema = z.object({remoteUrl: z.string(), anchor: z.string()});
 
 export interface PhotoApi {
-  /** Safe to repeat: the server keeps one file for each id. */
-  upload(id: string, path: string): Promise<void>;
+  /** Returns the commit's anchor. Safe to repeat: the server keeps one file for each id. */
+  upload(id: string, path: string): Promise<string>;
   /** False when the server has no such file, or not yet. */
   download(id: string, path: string): Promise<boolean>;
 }
@@ -28,7 +28,7 @@ export function createPhotoApi(
             fileField: PHOTO_FORM.fileField,
           })
           .catch(throwUnreachable);
-        readAnswer(status, body, uploadedSchema);
+        return readAnswer(status, body, uploadedSchema).anchor;
       }),
 
     download: (id, path) =>

@@ -3,6 +3,7 @@ import {isApiError} from '../backend/api-error';
 import {readLocalValue, setLocalValues} from '../database/local-values';
 import {queryRow, type Reader} from '../database/sql';
 import type {Statement} from '../ports';
+import {readBookmark, setBookmark} from '../sync/bookmark';
 import {pathOf, type PhotoFiles, type UploadState} from './photo-files';
 
 export const REQUEUE_PHOTOS =
@@ -20,12 +21,6 @@ const READY = `${UNSENT} AND NOT EXISTS (
 const OWN_FAULTS = ['not_found', 'too_large', 'unsupported_photo'] as const;
 
 const STORAGE_FULL_KEY = 'photoStorageFull';
-
-export interface UploadRound {
-  uploadedAny: boolean;
-  /** How soon to come back for the photos that are left, if any. */
-  retryInMs: number | null;
-}
 
 interface Upload {
   id: string;
@@ -68,50 +63,79 @@ function classifyFailure(error: unknown): UploadOutcome {
 }
 
 /** Requeueing resets `attempts`, so the outcome of an upload that a server reset overtook is ignored. */
-function saveOutcome(
-  {db, now}: PhotoFiles,
+function setUploadState(
   {id, attempts}: Upload,
+  state: UploadState,
+  retryAt: number,
+): Statement {
+  return [
+    'UPDATE photo_files SET upload_state = ?, retry_at = ? WHERE id = ? AND attempts = ?',
+    [state, retryAt, id, attempts],
+  ];
+}
+
+function setStorageFull(isFull: boolean): Statement[] {
+  return setLocalValues({[STORAGE_FULL_KEY]: isFull}).statements;
+}
+
+/** The next sync sends `uploadAnchor`, to detect a restore that lost the file. */
+function saveSuccess(
+  {db}: PhotoFiles,
+  upload: Upload,
+  uploadAnchor: string,
+): Promise<void> {
+  return db.write(async () => ({
+    statements: [
+      setUploadState(upload, 'uploaded', 0),
+      ...setStorageFull(false),
+      ...setBookmark({...(await readBookmark(db)), uploadAnchor}),
+    ],
+    topics: ['photoFile'],
+  }));
+}
+
+function saveFailure(
+  {db, now}: PhotoFiles,
+  upload: Upload,
   outcome: UploadOutcome,
 ): Promise<void> {
-  const isUploaded = outcome === 'uploaded';
-  const state: UploadState = isUploaded ? 'uploaded' : 'failed';
-  const retryAt = isUploaded ? 0 : now() + backoffMs(attempts);
-  const statements: Statement[] = [
-    [
-      'UPDATE photo_files SET upload_state = ?, retry_at = ? WHERE id = ? AND attempts = ?',
-      [state, retryAt, id, attempts],
+  return db.write(() => ({
+    statements: [
+      setUploadState(upload, 'failed', now() + backoffMs(upload.attempts)),
+      ...(outcome === 'storageFull' ? setStorageFull(true) : []),
     ],
-  ];
-  if (isUploaded || outcome === 'storageFull') {
-    statements.push(
-      ...setLocalValues({[STORAGE_FULL_KEY]: !isUploaded}).statements,
-    );
-  }
-  return db.write(() => ({statements, topics: ['photoFile']}));
+    topics: ['photoFile'],
+  }));
 }
 
 /** `attempts` includes this one. */
 async function uploadPhoto(
   photos: PhotoFiles,
-  {id, attempts}: Upload,
+  upload: Upload,
 ): Promise<UploadOutcome> {
+  const {id, attempts} = upload;
   await photos.db.write(() => ({
     statements: [
       ['UPDATE photo_files SET attempts = ? WHERE id = ?', [attempts, id]],
     ],
     topics: [],
   }));
-  const outcome = await photos.remote
-    .upload(id, pathOf(photos, id))
-    .then((): UploadOutcome => 'uploaded', classifyFailure);
-  await saveOutcome(photos, {id, attempts}, outcome);
-  return outcome;
+  let anchor: string;
+  try {
+    anchor = await photos.remote.upload(id, pathOf(photos, id));
+  } catch (error) {
+    const outcome = classifyFailure(error);
+    await saveFailure(photos, upload, outcome);
+    return outcome;
+  }
+  await saveSuccess(photos, upload, anchor);
+  return 'uploaded';
 }
 
+/** Returns the delay in milliseconds until the next retry, or null if no photo is left. */
 export async function uploadDuePhotos(
   photos: PhotoFiles,
-): Promise<UploadRound> {
-  let uploadedAny = false;
+): Promise<number | null> {
   let minDelayMs = RETRY_DELAY_MS.first;
   for (const due of await readDue(photos)) {
     const attempts = due.attempts + 1;
@@ -121,15 +145,10 @@ export async function uploadDuePhotos(
       minDelayMs = backoffMs(attempts);
       break;
     }
-    uploadedAny ||= outcome === 'uploaded';
   }
   const {retryAt} = await queryRow<{retryAt: number | null}>(
     photos.db,
     `SELECT MIN(retry_at) AS retryAt FROM ${READY}`,
   );
-  return {
-    uploadedAny,
-    retryInMs:
-      retryAt === null ? null : Math.max(retryAt - photos.now(), minDelayMs),
-  };
+  return retryAt === null ? null : Math.max(retryAt - photos.now(), minDelayMs);
 }

@@ -9,7 +9,12 @@ export async function prepareResend(db: Reader): Promise<Commit> {
     statements: [
       ['INSERT OR REPLACE INTO outbox (id) SELECT id FROM records'],
       [REQUEUE_PHOTOS],
-      ...setBookmark({...(await readBookmark(db)), cursor: 0, anchor: null}),
+      ...setBookmark({
+        ...(await readBookmark(db)),
+        cursor: 0,
+        anchor: null,
+        uploadAnchor: null,
+      }),
     ],
     topics: ['outbox', 'photoFile'],
   };

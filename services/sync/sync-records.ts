@@ -1,7 +1,7 @@
 import type {ApiClient} from '../backend/api-client';
 import {postSync} from '../backend/sync-api';
-import type {Database} from '../database/database';
-import {readBookmark} from './bookmark';
+import {type Database, NO_COMMIT} from '../database/database';
+import {readBookmark, setBookmark} from './bookmark';
 import {prepareAnswer} from './incoming';
 import {
   NOTHING_OUTGOING,
@@ -18,12 +18,26 @@ interface Run {
   onProgress(progress: number | null): void;
 }
 
+/** Leaves the bookmark alone if a later upload has replaced `confirmedAnchor`. */
+function clearUploadAnchor(
+  db: Database,
+  confirmedAnchor: string,
+): Promise<void> {
+  return db.write(async () => {
+    const bookmark = await readBookmark(db);
+    return bookmark.uploadAnchor === confirmedAnchor
+      ? {statements: setBookmark({...bookmark, uploadAnchor: null}), topics: []}
+      : NO_COMMIT;
+  });
+}
+
 async function exchangePages({
   db,
   api,
   onProgress,
 }: Run): Promise<'done' | 'reset'> {
   const start = await readBookmark(db);
+  const {uploadAnchor} = start;
   let {cursor, anchor} = start;
   const retries: OutboxRange = {
     lane: 'refused',
@@ -40,7 +54,7 @@ async function exchangePages({
     const sent = outgoing;
     const answer = await postSync(
       api,
-      {cursor, anchor, changes: sent.changes},
+      {cursor, anchor, uploadAnchor, changes: sent.changes},
       sent.sizeBytes,
     );
     if ('reset' in answer) {
@@ -64,6 +78,9 @@ async function exchangePages({
         outgoing.entries.at(-1)?.revision ?? retries.upToRevision;
     }
   }
+  if (uploadAnchor) {
+    await clearUploadAnchor(db, uploadAnchor);
+  }
   return 'done';
 }
 
@@ -73,6 +90,6 @@ export async function syncRecords(run: Run): Promise<void> {
     return;
   }
   if ((await exchangePages(run)) === 'reset') {
-    throw new Error('The server lost its place twice in one run.');
+    throw new Error('The server answered `reset` twice in one run.');
   }
 }

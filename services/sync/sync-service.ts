@@ -2,7 +2,6 @@ import isEqual from 'fast-deep-equal';
 import {backoffMs} from '../../models/sync/backoff';
 import type {ApiClient} from '../backend/api-client';
 import type {Database} from '../database/database';
-import type {UploadRound} from '../photos/photo-uploads';
 import type {Unsubscribe} from '../ports';
 import {oneAtATime} from '../tasks';
 import {readBookmark, setBookmark} from './bookmark';
@@ -29,8 +28,8 @@ export interface SyncService {
 interface Options {
   db: Database;
   api: ApiClient;
-  /** Moves the photo files that are due, both ways. */
-  syncPhotos(): Promise<UploadRound>;
+  /** Moves the photo files that are due, both ways. Returns the delay until the next upload retry, if any. */
+  syncPhotos(): Promise<number | null>;
   now(): number;
 }
 
@@ -77,30 +76,24 @@ export async function openSyncService({
     return true;
   }
 
-  async function exchangePhotos(): Promise<boolean> {
-    const {uploadedAny, retryInMs} = await syncPhotos();
+  async function exchangePhotos(): Promise<void> {
+    const retryInMs = await syncPhotos();
     if (!status.failed) {
       report({retryInMs});
     }
-    return uploadedAny;
   }
 
   // Two lanes, so that a new dive never waits behind a slow photo.
   const runRecords = oneAtATime(() => exchangeRecords().catch(reportFailure));
   const runPhotos = oneAtATime(() => exchangePhotos().catch(reportFailure));
 
-  async function run(): Promise<void> {
-    // An upload moves the anchor. With the new one, a restore that loses the file is noticed.
-    if ((await runRecords()) && (await runPhotos())) {
-      await run();
-    }
-  }
-
   return {
     async syncNow() {
       callers += 1;
       report({isSyncing: true});
-      await run();
+      if (await runRecords()) {
+        await runPhotos();
+      }
       callers -= 1;
       report({isSyncing: callers > 0});
     },

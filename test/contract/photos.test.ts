@@ -28,8 +28,12 @@ describeEachApi(api => {
     async format => {
       const image = await plainImage().toFormat(format).toBuffer();
       const {body} = await phone.upload(photo.id, image);
-      expect(body).toEqual({remoteUrl: `/photos/${photo.id}`});
-      expect((await phone.upload(photo.id, image)).body).toEqual(body);
+      expect(body).toEqual({
+        remoteUrl: `/photos/${photo.id}`,
+        anchor: expect.any(String),
+      });
+      const retry = await phone.upload(photo.id, image);
+      expect(retry.body.remoteUrl).toBe(body.remoteUrl);
 
       const {token} = await api.caller(phone.email);
       const served = await api.request('GET', body.remoteUrl, {token});

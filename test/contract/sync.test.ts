@@ -301,7 +301,7 @@ describeEachApi(api => {
     expect(second.records[0]).toEqual(dives[500]);
   });
 
-  test.each([{anchor: 'unknown'}, {cursor: 2}])(
+  test.each([{anchor: 'unknown'}, {uploadAnchor: 'unknown'}, {cursor: 2}])(
     'answers reset to %j, and stores nothing',
     async place => {
       await phone.sync([wireDive()]);

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {Router} from 'express';
 import multer from 'multer';
 import {PHOTO_FORM} from '../../models/api';
@@ -23,7 +24,7 @@ export function fakePhotoRoutes(): Router {
         if (!file) {
           throw new ApiError('invalid_request', 'The file is missing.');
         }
-        const {records, photos} = fakeAccountOf(response);
+        const {records, photos, anchors} = fakeAccountOf(response);
         const id = body[PHOTO_FORM.idField];
         if (records.get(id)?.record.type !== 'photo') {
           throw photoNotFound();
@@ -36,7 +37,9 @@ export function fakePhotoRoutes(): Router {
           format,
           content: await encoder.toBuffer().catch(throwUnsupported),
         });
-        response.json({remoteUrl: `/photos/${id}`});
+        const anchor = randomUUID();
+        anchors.push(anchor);
+        response.json({remoteUrl: `/photos/${id}`, anchor});
       },
     )
     .get('/photos/:id', ({params: {id}}, response) => {

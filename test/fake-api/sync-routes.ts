@@ -36,10 +36,11 @@ function sync(
   exchange: Exchange,
   now: number,
 ): SyncResponse {
-  const {cursor, anchor} = exchange;
+  const {cursor, anchor, uploadAnchor} = exchange;
   if (
     cursor > account.version ||
-    (anchor && !account.anchors.includes(anchor))
+    (anchor && !account.anchors.includes(anchor)) ||
+    (uploadAnchor && !account.anchors.includes(uploadAnchor))
   ) {
     return {reset: true, serverTime: now};
   }

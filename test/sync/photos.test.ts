@@ -188,6 +188,38 @@ describe('an upload', () => {
     expect(uploadCount(a)).toBe(2);
     expect(await b.account.photos.uriOf(id)).not.toBeNull();
   });
+
+  test('is repeated after a restore, although the connection ended right after it', async () => {
+    const {a, b, dive, server} = fixture;
+    const id = await a.addPhoto(dive);
+    let dump;
+    a.link.once(isUpload, async call => {
+      dump = await server.dump();
+      a.setOnline(false);
+      return call.forward();
+    });
+    await a.trySync();
+    await server.restore(dump);
+
+    await a.restart();
+    a.setOnline(true);
+    await syncAll(a, b);
+    expect(await b.account.photos.uriOf(id)).not.toBeNull();
+  });
+
+  test('has its anchor checked by the next run only', async () => {
+    const {a, dive} = fixture;
+    await a.addPhoto(dive);
+    await a.sync();
+    a.link.calls.length = 0;
+
+    await a.sync();
+    await a.sync();
+    expect(a.link.calls.map(call => call.json.uploadAnchor)).toEqual([
+      expect.any(String),
+      null,
+    ]);
+  });
 });
 
 describe('a full photo quota', () => {
