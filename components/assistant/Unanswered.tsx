@@ -28,7 +28,8 @@ export function Unanswered({
       <QuestionBubble text={question} />
       {problem ? (
         <Column gap="sm">
-          <Banner tone="red" message={t(problem)} />
+          {/* The pass offer explains `locked`. */}
+          {problem !== 'locked' && <Banner tone="red" message={t(problem)} />}
           <Row wrap>
             <Button
               icon={RotateCw}

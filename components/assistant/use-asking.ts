@@ -18,7 +18,11 @@ export interface Attempt {
   question: string;
   /** Null while the answer is awaited. */
   problem:
-    'assistant.failed' | 'assistant.tooFast' | 'common.saveFailed' | null;
+    | 'assistant.failed'
+    | 'assistant.tooFast'
+    | 'common.saveFailed'
+    | 'locked'
+    | null;
 }
 
 interface Asking {
@@ -27,9 +31,12 @@ interface Asking {
   withdraw(): void;
 }
 
-function problemOf(error: unknown): Attempt['problem'] {
+function classifyError(error: unknown): Attempt['problem'] {
   if (!(error instanceof ApiError)) {
     return 'common.saveFailed';
+  }
+  if (error.code === 'assistant_locked') {
+    return 'locked';
   }
   return error.code === 'rate_limited'
     ? 'assistant.tooFast'
@@ -72,7 +79,7 @@ export function useAsking(
         latest?.id === id ? null : latest,
       );
     } catch (error) {
-      setAttempt({id, question, problem: problemOf(error)});
+      setAttempt({id, question, problem: classifyError(error)});
     }
     await client.invalidateQueries(STATUS_QUERY);
   }

@@ -190,6 +190,25 @@ test('a question outlives a closed screen, a failure and a lost connection', asy
   await expect(page.getByText('Is Palau for me?')).toHaveCount(1);
 });
 
+test('a question sent as the free day ends shows no error, and can be resent with a pass', async ({
+  phone,
+  page,
+}) => {
+  await phone.signIn();
+  await overrideStatus(page, {freeUntil: null});
+  await phone.ageFreeDay();
+  await openAssistant(phone);
+  await page.getByText('Your first 24 hours are free').waitFor();
+  await page.unrouteAll({behavior: 'wait'});
+
+  await ask(page, 'Fiji?');
+  await button(page, 'Buy 30-day pass').click();
+
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await button(page, 'Try again').click();
+  await expect(page.getByRole('group', {name: 'Fiji'})).toBeVisible();
+});
+
 test('a server without a model offers neither questions nor a pass', async ({
   phone,
   page,

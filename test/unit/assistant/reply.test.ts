@@ -48,6 +48,9 @@ test.each([
     ['roatan', 'galapagos'],
   ],
   ['Un baliste, конечно, i doskonała woda', []],
+  ['Llama ya a los servicios de socorro.', []],
+  ['Take your brothers along.', []],
+  ['Las islas [[socorro]] o los Brothers', ['socorro', 'brother-islands']],
 ])('%j names %j', (reply, ids) => {
   expect(readReply(reply).destinationIds).toEqual(ids);
 });
