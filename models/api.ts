@@ -9,7 +9,7 @@ export const emailSchema = z
   .toLowerCase()
   .max(254)
   .pipe(z.email());
-export const codeSchema = z.string().length(CODE_LENGTH).regex(/^\d+$/);
+const codeSchema = z.string().length(CODE_LENGTH).regex(/^\d+$/);
 
 /** `POST /auth/code`, answered with `{sent: true}` for known and unknown addresses alike. */
 export const codeRequestSchema = z.object({

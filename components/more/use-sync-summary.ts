@@ -4,7 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
-import {isPhotoStorageFull} from '../../services/photos/photo-uploads';
+import {isPhotoStorageFull} from '../../services/photos/upload-queue';
 import {
   type QueueStatus,
   readQueueStatus,

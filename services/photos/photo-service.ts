@@ -8,7 +8,7 @@ import {
   type UploadState,
   writePhotoRow,
 } from './photo-files';
-import {REQUEUE_PHOTOS} from './photo-uploads';
+import {REQUEUE_PHOTOS} from './upload-queue';
 
 export interface KeptPhoto {
   id: string;

@@ -1,7 +1,7 @@
 import type {Refusal} from '../../models/sync/protocol';
 import {isRecordType, type RecordType} from '../../models/sync/record-types';
 import type {LocalData} from '../database/local-data';
-import {countUnsentPhotos} from '../photos/photo-uploads';
+import {countUnsentPhotos} from '../photos/upload-queue';
 
 const MAX_LISTED_REFUSALS = 50;
 
@@ -19,8 +19,6 @@ export interface QueueStatus {
   unsentPhotoCount: number;
 }
 
-const REFUSAL_COLUMNS = 'id, refusal_code AS code, refusal_field AS field';
-
 export async function readQueueStatus({db}: LocalData): Promise<QueueStatus> {
   const [counts, refused, unsentPhotoCount] = await Promise.all([
     db.query<{type: string; total: number; refusals: number}>(
@@ -28,7 +26,8 @@ export async function readQueueStatus({db}: LocalData): Promise<QueueStatus> {
       FROM outbox CROSS JOIN records USING (id) GROUP BY type`,
     ),
     db.query<RefusedRecord>(
-      `SELECT type, ${REFUSAL_COLUMNS} FROM outbox CROSS JOIN records USING (id)
+      `SELECT type, id, refusal_code AS code, refusal_field AS field
+      FROM outbox CROSS JOIN records USING (id)
       WHERE refusal_code IS NOT NULL ORDER BY revision LIMIT ${MAX_LISTED_REFUSALS}`,
     ),
     countUnsentPhotos(db),
@@ -49,15 +48,4 @@ export async function readQueueStatus({db}: LocalData): Promise<QueueStatus> {
     }
   }
   return status;
-}
-
-export async function readRefusal(
-  {db}: LocalData,
-  id: string,
-): Promise<Refusal | null> {
-  const [refusal] = await db.query<Refusal>(
-    `SELECT ${REFUSAL_COLUMNS} FROM outbox WHERE id = ? AND refusal_code IS NOT NULL`,
-    [id],
-  );
-  return refusal ?? null;
 }

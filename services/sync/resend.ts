@@ -1,6 +1,6 @@
 import type {Commit} from '../database/database';
 import type {Reader} from '../database/sql';
-import {REQUEUE_PHOTOS} from '../photos/photo-uploads';
+import {REQUEUE_PHOTOS} from '../photos/upload-queue';
 import {readBookmark, setBookmark} from './bookmark';
 
 /** For a server that lost data: keeps everything, and queues every record and photo again. */

@@ -8,6 +8,7 @@ import {
   type Session,
 } from '../../services/session/session-service';
 import {readQueueStatus} from '../../services/sync/queue-status';
+import {newEmail} from './api-client';
 import {createDisk, portsOf} from './memory-ports';
 import {deliver, FAULTS, openTestLink} from './test-link';
 
@@ -18,8 +19,6 @@ interface Backend {
 }
 
 export type TestPhone = Awaited<ReturnType<typeof createTestPhone>>;
-
-export const newEmail = () => `${randomUUID()}@example.com`;
 
 /**
  * The app's real services over SQLite and files in memory. It has no timers,

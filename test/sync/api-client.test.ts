@@ -1,8 +1,8 @@
 import {z} from 'zod';
 import {createApiClient} from '../../services/backend/api-client';
 import {type FakeApi, startFakeApi} from '../fake-api/fake-api';
+import {newEmail} from '../support/api-client';
 import {FAULTS, openTestLink} from '../support/test-link';
-import {newEmail} from '../support/test-phone';
 
 let fake: FakeApi;
 beforeEach(async () => {

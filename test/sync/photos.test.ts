@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import {DAY_MS} from '../../models/calendar';
-import {isPhotoStorageFull} from '../../services/photos/photo-uploads';
+import {isPhotoStorageFull} from '../../services/photos/upload-queue';
 import {creation, newDive} from '../support/local-data';
 import {deliver, FAULTS, isPush, isUpload} from '../support/test-link';
 import {syncAll} from '../support/test-phone';

@@ -1,10 +1,10 @@
 import {DAY_MS} from '../../models/calendar';
+import {newEmail} from '../support/api-client';
 import {newDive} from '../support/local-data';
 import {FAULTS} from '../support/test-link';
 import {
   createTestPhone,
   failWrite,
-  newEmail,
   signedInPhone,
   syncAll,
 } from '../support/test-phone';

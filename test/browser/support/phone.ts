@@ -11,7 +11,7 @@ import {API_PATH} from '../../../dev/addresses';
 import type {DeviceState} from '../../../dev/browser/device';
 import {createDevClient, type DevClient} from '../../../dev/dev-client';
 import type {Edit} from '../../../models/sync/edits';
-import {countUnsentPhotos} from '../../../services/photos/photo-uploads';
+import {countUnsentPhotos} from '../../../services/photos/upload-queue';
 import type {SqlValue} from '../../../services/ports';
 import {storageOf} from '../../../services/session/account-storage';
 import {readBookmark} from '../../../services/sync/bookmark';
