@@ -9,8 +9,8 @@ export type DiveIdentity = Pick<
   'date' | 'entryTime' | 'site' | 'maxDepthM' | 'bottomTimeMin'
 >;
 
-/** Another log may have rounded a depth to whole feet. The rest absorbs binary fractions. */
-const DEPTH_TOLERANCE_M = 0.3 + 1e-9;
+/** Another log may have rounded a depth to whole feet. */
+const DEPTH_TOLERANCE_CM = 30;
 
 function siteKey({site}: DiveIdentity): string {
   return site ? fold(site).replace(/\s+/g, ' ') : '';
@@ -21,60 +21,78 @@ function isTimed({entryTime}: DiveIdentity): boolean {
   return entryTime !== null && entryTime !== '00:00';
 }
 
-/** For two dives of one day whose sites do not tell them apart. */
-function isSameDive(
-  a: DiveIdentity,
-  b: DiveIdentity,
-  toleranceM: number,
-): boolean {
-  if (isTimed(a) && isTimed(b)) {
-    return a.entryTime === b.entryTime;
-  }
-  return (
-    a.bottomTimeMin === b.bottomTimeMin &&
-    Math.abs((a.maxDepthM ?? NaN) - (b.maxDepthM ?? NaN)) <= toleranceM
-  );
-}
-
-/** No folded site is in capitals. */
+/** Cannot collide with a `siteKey`, which is lower case. */
 const ANY_SITE = 'ANY';
 
-/** Two records of one dive share their entry time or their minutes. */
-function keysOf(
-  {entryTime, bottomTimeMin}: DiveIdentity,
-  sites: readonly string[],
-): string[] {
-  const byMinutes = sites.map(site => `${bottomTimeMin} ${site}`);
-  return entryTime
-    ? byMinutes.concat(sites.map(site => `${entryTime} ${site}`))
-    : byMinutes;
+function toCentimetres(depthM: number): number {
+  return Math.round(depthM * 100);
 }
 
-/** Dives filed so that a look-up meets only a few, however many share a day. */
+function getEntryTimeKey(dive: DiveIdentity, site: string): string {
+  return `${dive.date} ${dive.entryTime} ${site}`;
+}
+
+function getDurationKey(dive: DiveIdentity, site: string): string {
+  return `${dive.date} ${dive.bottomTimeMin} ${site}`;
+}
+
+/** Depths by date, duration and site. */
+class DepthIndex {
+  private readonly depthsCmByKey = new Map<string, Set<number>>();
+
+  add(dive: DiveIdentity, site: string): void {
+    if (dive.maxDepthM !== null) {
+      const key = getDurationKey(dive, site);
+      const depthsCm = this.depthsCmByKey.get(key) ?? new Set<number>();
+      this.depthsCmByKey.set(key, depthsCm.add(toCentimetres(dive.maxDepthM)));
+    }
+  }
+
+  has(dive: DiveIdentity, site: string, toleranceCm: number): boolean {
+    const depthsCm = this.depthsCmByKey.get(getDurationKey(dive, site));
+    if (!depthsCm || dive.maxDepthM === null) {
+      return false;
+    }
+    const depthCm = toCentimetres(dive.maxDepthM);
+    for (let offset = -toleranceCm; offset <= toleranceCm; offset++) {
+      if (depthsCm.has(depthCm + offset)) {
+        return true;
+      }
+    }
+    return false;
+  }
+}
+
+/**
+ * Finds a duplicate in constant time. Two timed dives match on entry time;
+ * if either is untimed, they match on duration and depth.
+ */
 class DiveSet {
-  private readonly days = new Map<string | null, Map<string, DiveIdentity[]>>();
+  private readonly entryTimeKeys = new Set<string>();
+  private readonly timedDepths = new DepthIndex();
+  private readonly untimedDepths = new DepthIndex();
 
   add(dive: DiveIdentity): void {
-    const day = this.days.get(dive.date) ?? new Map<string, DiveIdentity[]>();
-    this.days.set(dive.date, day);
-    for (const key of keysOf(dive, [siteKey(dive), ANY_SITE])) {
-      const dives = day.get(key);
-      if (dives) {
-        dives.push(dive);
+    for (const site of [siteKey(dive), ANY_SITE]) {
+      if (isTimed(dive)) {
+        this.entryTimeKeys.add(getEntryTimeKey(dive, site));
+        this.timedDepths.add(dive, site);
       } else {
-        day.set(key, [dive]);
+        this.untimedDepths.add(dive, site);
       }
     }
   }
 
-  has(dive: DiveIdentity, toleranceM: number): boolean {
-    const day = this.days.get(dive.date);
-    return (
-      day !== undefined &&
-      keysOf(dive, dive.site ? [siteKey(dive), ''] : [ANY_SITE]).some(key =>
-        day.get(key)?.some(other => isSameDive(dive, other, toleranceM)),
-      )
-    );
+  has(dive: DiveIdentity, toleranceCm: number): boolean {
+    const sites = dive.site ? [siteKey(dive), ''] : [ANY_SITE];
+    return sites.some(site => {
+      const matchesTimedDive = isTimed(dive)
+        ? this.entryTimeKeys.has(getEntryTimeKey(dive, site))
+        : this.timedDepths.has(dive, site, toleranceCm);
+      return (
+        matchesTimedDive || this.untimedDepths.has(dive, site, toleranceCm)
+      );
+    });
   }
 }
 
@@ -118,7 +136,7 @@ export function* markDuplicates(
   yield* forEachInChunks(candidates, [0.9, 1], candidate => {
     const {dive, problems} = candidate;
     let duplicateOf: Candidate['duplicateOf'] = null;
-    if (paired?.has(candidate) || logged.has(dive, DEPTH_TOLERANCE_M)) {
+    if (paired?.has(candidate) || logged.has(dive, DEPTH_TOLERANCE_CM)) {
       duplicateOf = 'logbook';
     } else if (earlier.has(dive, 0)) {
       duplicateOf = 'file';

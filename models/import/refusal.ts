@@ -1,8 +1,8 @@
 const MAX_FILE_MIB = 25;
 export const MAX_FILE_BYTES = MAX_FILE_MIB * 1024 * 1024;
 export const MAX_DIVES = 20_000;
-/** Bounds the memory used by a file with one row per sample. */
-export const MAX_ROWS = 1_000_000;
+/** Counts empty rows too, so it exceeds the 1,048,576 that a spreadsheet can save. */
+export const MAX_ROWS = 1_100_000;
 
 export type RefusalReason =
   | 'empty'

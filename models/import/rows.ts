@@ -115,7 +115,7 @@ export function* splitRows(text: string, layout: Layout): Job<Row[]> {
     if (brokenRows > MAX_BROKEN_ROWS) {
       throw new FileRefusal('brokenQuotes');
     }
-    if (rows.length > MAX_ROWS) {
+    if (line > MAX_ROWS) {
       throw new FileRefusal('tooManyRows');
     }
   }

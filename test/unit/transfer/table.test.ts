@@ -131,9 +131,16 @@ test.each([
   ['brokenQuotes', manyRows('2024-05-01,"Arch,18,45', 300)],
   ['tooManyDives', manyRows('2024-05-01,Arch,18,45', MAX_DIVES + 1)],
   ['tooManyRows', `Sample time,Depth\n${'1,2\n'.repeat(MAX_ROWS)}`],
+  ['tooManyRows', manyRows('', MAX_ROWS + 1)],
   ['tooLarge', 'x'.repeat(MAX_FILE_BYTES + 1)],
 ])('a file is refused as %s (%#)', (reason, text) => {
   expect(() => read(text)).toThrow(new FileRefusal(reason));
+});
+
+test('a sheet padded with empty rows to the spreadsheet maximum is read', () => {
+  const padding = '\n,,,'.repeat(1_048_574);
+  const {dives} = read(manyRows('2024-05-01,Arch,18,45', 1) + padding);
+  expect(dives).toMatchObject([{site: 'Arch', status: 'ready'}]);
 });
 
 test('a file at the dive limit is read', () => {
