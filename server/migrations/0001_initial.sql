@@ -31,9 +31,11 @@ CREATE INDEX ON sign_ins (account_id);
 CREATE TABLE refresh_tokens (
   digest text PRIMARY KEY,
   sign_in_id uuid NOT NULL REFERENCES sign_ins ON DELETE CASCADE,
-  generation integer NOT NULL
+  generation integer NOT NULL,
+  expires_at timestamptz NOT NULL
 );
 CREATE INDEX ON refresh_tokens (sign_in_id);
+CREATE INDEX ON refresh_tokens (expires_at);
 
 CREATE TABLE access_tokens (
   digest text PRIMARY KEY,
@@ -65,11 +67,14 @@ CREATE INDEX ON records (account_id, version) WHERE version > 0;
 CREATE INDEX ON records (account_id, parent_id) WHERE parent_id IS NOT NULL;
 CREATE INDEX ON records (written_at) WHERE deleted;
 
+-- Holds superseded anchors only. The current one is accounts.anchor, and never expires.
 CREATE TABLE anchors (
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
   anchor text NOT NULL,
+  expires_at timestamptz NOT NULL,
   PRIMARY KEY (account_id, anchor)
 );
+CREATE INDEX ON anchors (expires_at);
 
 CREATE TABLE photo_files (
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
