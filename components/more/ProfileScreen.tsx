@@ -7,7 +7,6 @@ import {
   type Profile,
   PROFILE_ID,
   profileSchema,
-  SHOE_SIZES_EU,
 } from '../../models/profile';
 import {useAccount} from '../../store/hooks';
 import {Absent} from '../generic/Absent';
@@ -23,6 +22,7 @@ import {useProfile} from '../generic/hooks/use-live-query';
 import {useToday} from '../generic/hooks/use-today';
 import {SideBySide} from '../generic/Layout';
 import type {RouteProps} from '../routes';
+import {ShoeSizeField} from './ShoeSizeField';
 
 const SECTIONS = {
   diver: ['displayName', 'birthDate'],
@@ -97,13 +97,7 @@ function ProfileForm({profile, unfolded}: Props): ReactElement {
           <HeightField {...field('heightCm')} next="shoeSizeEU" />
         </SideBySide>
         <SideBySide>
-          <NumberField
-            {...field('shoeSizeEU')}
-            range={SHOE_SIZES_EU}
-            allowsDecimals
-            unit="EU"
-            next="suitSize"
-          />
+          <ShoeSizeField {...field('shoeSizeEU')} next="suitSize" />
           <TextField {...field('suitSize')} autoCapitalize="characters" />
         </SideBySide>
       </Disclosure>

@@ -54,6 +54,21 @@ test('imperial units apply at once, and the profile takes pounds, feet and inche
   await expect(row('Profile')).toContainText('82.1 kg · 180 cm');
 });
 
+test('a shoe size picked by its US equivalent is saved as the EU size', async ({
+  phone,
+}) => {
+  const {choose, press, row} = await openKit(phone, 'More');
+  await row('Units').click();
+  await choose('Imperial');
+  await row('Profile').click();
+  await row('Shoe size:').click();
+  await choose('US men 10.5');
+  await press('Save');
+
+  await row('Profile').click();
+  await expect(row('Shoe size:')).toHaveText('EU 44');
+});
+
 test('the notifications switch cancels and restores the reminders', async ({
   phone,
   page,

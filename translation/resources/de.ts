@@ -1329,6 +1329,8 @@ export const de: Translation = {
     profile: {
       title: 'Profil',
       addName: 'Namen eintragen',
+      shoeSizeEquivalents:
+        'UK {{uk}} · US Herren {{usMen}} · US Damen {{usWomen}}',
       nameHint: 'Wie auf deinem Brevet',
       sections: {
         diver: 'Über dich',

@@ -1303,6 +1303,8 @@ export const en = {
     profile: {
       title: 'Profile',
       addName: 'Add your name',
+      shoeSizeEquivalents:
+        'UK {{uk}} · US men {{usMen}} · US women {{usWomen}}',
       nameHint: 'As on your certification card',
       sections: {
         diver: 'About you',

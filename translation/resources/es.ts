@@ -1326,6 +1326,8 @@ export const es: Translation = {
     profile: {
       title: 'Perfil',
       addName: 'Añade tu nombre',
+      shoeSizeEquivalents:
+        'UK {{uk}} · US hombre {{usMen}} · US mujer {{usWomen}}',
       nameHint: 'Como figura en tu titulación',
       sections: {
         diver: 'Sobre ti',

@@ -1327,6 +1327,8 @@ export const fr: Translation = {
     profile: {
       title: 'Profil',
       addName: 'Ajoutez votre nom',
+      shoeSizeEquivalents:
+        'UK {{uk}} · US homme {{usMen}} · US femme {{usWomen}}',
       nameHint: 'Comme sur votre carte de niveau',
       sections: {
         diver: 'Votre identité',

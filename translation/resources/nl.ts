@@ -1323,6 +1323,8 @@ export const nl: Translation = {
     profile: {
       title: 'Profiel',
       addName: 'Vul je naam in',
+      shoeSizeEquivalents:
+        'UK {{uk}} · US heren {{usMen}} · US dames {{usWomen}}',
       nameHint: 'Zoals op je brevet',
       sections: {
         diver: 'Over jou',

@@ -1388,6 +1388,8 @@ export const pl: Translation = {
     profile: {
       title: 'Profil',
       addName: 'Podaj imię i nazwisko',
+      shoeSizeEquivalents:
+        'UK {{uk}} · US męski {{usMen}} · US damski {{usWomen}}',
       nameHint: 'Tak jak na certyfikacie',
       sections: {
         diver: 'O Tobie',

@@ -1380,6 +1380,8 @@ export const ru: Translation = {
     profile: {
       title: 'Профиль',
       addName: 'Укажите имя',
+      shoeSizeEquivalents:
+        'UK {{uk}} · US муж. {{usMen}} · US жен. {{usWomen}}',
       nameHint: 'Как в вашем сертификате',
       sections: {
         diver: 'О вас',

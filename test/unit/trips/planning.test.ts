@@ -57,9 +57,9 @@ test('the diver’s own size is offered, once', () => {
 });
 
 test.each([
-  [38, {uk: 5, usMen: 6}],
-  [42, {uk: 8, usMen: 9}],
-  [44, {uk: 9.5, usMen: 10.5}],
+  [38, {uk: 5, usMen: 6, usWomen: 7}],
+  [42, {uk: 8, usMen: 9, usWomen: 10}],
+  [44, {uk: 9.5, usMen: 10.5, usWomen: 11.5}],
   [30, null],
 ])('shoe size EU %d is %j', (sizeEU, others) => {
   expect(otherShoeSizes(sizeEU)).toEqual(others);
