@@ -84,6 +84,6 @@ export function ReviewList({
 }
 
 const styles = StyleSheet.create({
-  top: {padding: PAGE_MARGIN, paddingBottom: 0},
+  top: {padding: PAGE_MARGIN, paddingBottom: space.xs},
   margins: {paddingHorizontal: PAGE_MARGIN, paddingBottom: space.xs},
 });
