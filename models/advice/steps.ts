@@ -14,7 +14,7 @@ export function shiftStep(step: SuitStep, by: 1 | -1): SuitStep {
   return SUIT_STEPS[warmthOf(step) + by] ?? step;
 }
 
-export function stepOfThickness(thicknessMm: number): SuitStep {
+function stepOfThickness(thicknessMm: number): SuitStep {
   if (thicknessMm < 2) {
     return '0';
   }

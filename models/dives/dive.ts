@@ -21,8 +21,6 @@ export const COMFORTS = ['cold', 'ok', 'warm'] as const;
 export const LEAD_FEELS = ['light', 'right', 'heavy'] as const;
 export const MAX_TAGS = 30;
 
-export type SuitType = (typeof SUIT_TYPES)[number];
-export type WaterType = (typeof WATER_TYPES)[number];
 export type TankMaterial = (typeof TANK_MATERIALS)[number];
 export type Comfort = (typeof COMFORTS)[number];
 export type LeadFeel = (typeof LEAD_FEELS)[number];

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {writeFileSync} from 'node:fs';
 import {demoAccount} from '../../dev/demo/account';
 import {addDays, localDateAt} from '../../models/calendar';
-import {addDive} from '../../models/dives/day-draft';
+import {addDive, changeDive} from '../../models/dives/day-draft';
 import {version} from '../../package.json';
 import {
   keepDayDraft,
@@ -33,9 +33,11 @@ async function fill(phone) {
   );
   await phone.addPhoto(edited);
   const start = await readStartingPoint(phone.account, date);
+  const diveId = randomUUID();
+  const draft = addDive({date, start, entries: []}, diveId);
   await keepDayDraft(
     phone.account,
-    addDive({date, start, entries: []}, randomUUID(), {site: 'Half typed'}),
+    changeDive(draft, diveId, {values: {site: 'Half typed'}}),
   );
 }
 

@@ -1,4 +1,3 @@
-import {advise} from '../../../models/advice';
 import {
   answerableInputs,
   kitToWear,
@@ -14,6 +13,7 @@ import {SUIT_OF_STEP, warmthToSpare} from '../../../models/advice/steps';
 import {ratedDives} from '../../../models/advice/suit';
 import {roughSuitSize} from '../../../models/advice/suit-size';
 import {shownValue} from '../../../models/units';
+import {adviseFromDives} from './advise-from-dives';
 
 const TYPED = {...OPENING_INPUTS, bodyWeightKg: 80, heightCm: 180};
 
@@ -39,7 +39,9 @@ test.each([
   [{bodyWeightKg: 'heavy'}, null],
   [{tankLitres: 500}, null],
 ])('typing %o keeps the suit, and gives %p kg of lead', (change, leadKg) => {
-  expect(advise(answerableInputs({...TYPED, ...change}), [])).toMatchObject({
+  expect(
+    adviseFromDives(answerableInputs({...TYPED, ...change}), []),
+  ).toMatchObject({
     suggestedStep: '5',
     leadKg,
   });
@@ -53,7 +55,7 @@ test('the breakdown has each term that applies', () => {
     tankLitres: 12,
   };
 
-  expect(advise(question, [])).toMatchObject({
+  expect(adviseFromDives(question, [])).toMatchObject({
     leadKg: 9,
     leadTerms: [
       {kind: 'body', kg: 8},
@@ -75,7 +77,7 @@ describe('the kit to wear', () => {
     ],
     ['no lead without a body weight', OPENING_INPUTS, [], null],
   ])('has %s', (_, question, dives, leadKg) => {
-    expect(kitToWear(advise(question, dives), 'metric')).toEqual({
+    expect(kitToWear(adviseFromDives(question, dives), 'metric')).toEqual({
       suitType: 'full',
       suitThicknessMm: 5,
       leadKg,
@@ -83,7 +85,7 @@ describe('the kit to wear', () => {
   });
 
   test('has whole pounds in imperial', () => {
-    const {leadKg} = kitToWear(advise(TYPED, []), 'imperial');
+    const {leadKg} = kitToWear(adviseFromDives(TYPED, []), 'imperial');
     expect(shownValue('lead', leadKg, 'imperial')).toBe(12);
   });
 });
