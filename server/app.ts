@@ -27,7 +27,8 @@ export function createApp(context: ServerContext): Express {
     await query(context.pool, 'SELECT 1');
     response.json({ok: true});
   });
-  app.use(authRoutes(context));
+  // A request that falls through a router waits for the next event loop turn.
+  app.post('/auth/:action', authRoutes(context));
 
   // Every route below this line is private.
   app.use(requireAccount(context));
