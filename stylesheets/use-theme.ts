@@ -1,8 +1,12 @@
-import {StyleSheet, useColorScheme} from 'react-native';
-import {darkTheme, lightTheme, type Theme} from './themes';
+import {createContext, useContext} from 'react';
+import {StyleSheet} from 'react-native';
+import {lightTheme, type Theme} from './themes';
+
+/** One subscription to the colour scheme, in `App`, switches every component in the same render. */
+export const ThemeContext = createContext<Theme>(lightTheme);
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useContext(ThemeContext);
 }
 
 /** A hook for a style sheet that is built once per theme, not once per render. */
