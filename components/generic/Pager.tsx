@@ -38,11 +38,12 @@ export function Pager<Key extends string>({
   function followSwipe({
     nativeEvent,
   }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    if (!size?.width) {
+      return;
+    }
     swipedIndex.current = Math.max(
       0,
-      Math.round(
-        nativeEvent.contentOffset.x / nativeEvent.layoutMeasurement.width,
-      ) || 0,
+      Math.round(nativeEvent.contentOffset.x / size.width),
     );
     onIndexChange(swipedIndex.current);
   }
@@ -55,6 +56,8 @@ export function Pager<Key extends string>({
       }>
       {size && (
         <SwiperFlatList
+          // The list keeps its pixel offset on a resize, which would change the page.
+          key={size.width}
           ref={swiper}
           index={index}
           data={[...keys]}

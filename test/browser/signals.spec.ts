@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import {SIGNALS} from '../../models/signals';
 import {en} from '../../translation/resources/en';
+import {untilStill} from '../screenshots/support/screen';
 import {expect, test} from './support/fixtures';
 
 const button = (page: Page, name: string) =>
@@ -64,4 +65,14 @@ test('Next leads through every signal and stops at the last', async ({
   }
   await expect(page.getByText('24 of 24')).toBeVisible();
   await expect(button(page, 'Next')).toBeDisabled();
+});
+
+test('a signal stays open when the window is resized', async ({page}) => {
+  await button(page, 'Out of air').click();
+  await expect(heading(page, 'Out of air')).toBeInViewport();
+
+  await page.setViewportSize({width: 600, height: 800});
+  await untilStill(page);
+
+  await expect(heading(page, 'Out of air')).toBeInViewport({ratio: 1});
 });
