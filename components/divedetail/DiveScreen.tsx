@@ -17,6 +17,7 @@ import {comfortOptions} from '../generic/dive/comfort';
 import {diveDeletion} from '../generic/dive/deletion';
 import {SyncBadge} from '../generic/dive/SyncBadge';
 import {FieldFrame} from '../generic/form/FieldFrame';
+import {useIsLargeText} from '../generic/hooks/use-large-text';
 import {useLiveQuery} from '../generic/hooks/use-live-query';
 import {useSave} from '../generic/hooks/use-save';
 import {IconButton} from '../generic/IconButton';
@@ -37,6 +38,7 @@ export function DiveScreen({route}: RouteProps<'LoggedDive'>): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const save = useSave();
+  const isLargeText = useIsLargeText();
   const details = useLiveQuery({
     key: ['diveDetails', route.params.diveId],
     topics: ['dive', 'photo', 'profile', 'outbox'],
@@ -72,8 +74,8 @@ export function DiveScreen({route}: RouteProps<'LoggedDive'>): ReactElement {
           onPress: () => navigation.navigate('DiveEdit', {diveId: dive.id}),
         },
       ]}>
-      <Row gap="md">
-        <Column fill>
+      <Row gap="md" wrap={isLargeText}>
+        <Column fill={!isLargeText}>
           <Text
             role="heading"
             variant={site.length > SHORT_NAME_LENGTH ? 'heading' : 'subtitle'}

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../stylesheets/tokens';
+import {useIsLargeText} from './hooks/use-large-text';
 import {Text} from './Text';
 
 export interface Fact {
@@ -18,6 +19,7 @@ interface Props {
 
 /** Blue labels over dark values. */
 export function Facts({facts, columns = 2}: Props): ReactElement | null {
+  const columnCount = useIsLargeText() ? Math.max(1, columns - 1) : columns;
   const recorded = facts.filter(fact => fact.value);
   if (recorded.length === 0) {
     return null;
@@ -29,7 +31,7 @@ export function Facts({facts, columns = 2}: Props): ReactElement | null {
           key={label}
           style={[
             styles.cell,
-            {width: `${isWide ? 100 : Math.floor(100 / columns)}%`},
+            {width: `${isWide ? 100 : Math.floor(100 / columnCount)}%`},
           ]}>
           <Text variant="label" color="action">
             {label}

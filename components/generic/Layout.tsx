@@ -1,9 +1,11 @@
-import {Children, type ReactElement, type ReactNode} from 'react';
+import {Children, type ReactElement, type ReactNode, type Ref} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
 import {radius, space, type Space} from '../../stylesheets/tokens';
 import {themedStyles} from '../../stylesheets/use-theme';
+import {useIsLargeText} from './hooks/use-large-text';
 
 interface Props extends ViewProps {
+  ref?: Ref<View>;
   gap?: Space;
   /** Takes the room that its siblings leave. */
   fill?: boolean;
@@ -35,13 +37,17 @@ export function Row({
   );
 }
 
-/** Children of equal width, side by side. */
+/** Children of equal width, side by side. With large text they are stacked instead. */
 export function SideBySide({children}: {children: ReactNode}): ReactElement {
   const styles = useStyles();
+  const isStacked = useIsLargeText();
   return (
-    <View style={styles.sideBySide}>
-      {Children.map(children, child => child && <Column fill>{child}</Column>)}
-    </View>
+    <Column gap="md" style={!isStacked && styles.sideBySide}>
+      {Children.map(
+        children,
+        child => child && <Column fill={!isStacked}>{child}</Column>,
+      )}
+    </Column>
   );
 }
 
@@ -58,7 +64,7 @@ const useStyles = themedStyles(theme => ({
   fill: {flex: 1},
   row: {flexDirection: 'row', alignItems: 'center'},
   wrap: {flexWrap: 'wrap'},
-  sideBySide: {flexDirection: 'row', gap: space.md},
+  sideBySide: {flexDirection: 'row'},
   panel: {
     backgroundColor: theme.panel,
     borderRadius: radius.card,
