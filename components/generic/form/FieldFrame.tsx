@@ -6,6 +6,7 @@ import {useAnnouncement} from '../hooks/use-announcement';
 import {Icon} from '../Icon';
 import {Column, Row} from '../Layout';
 import {Text} from '../Text';
+import {useInvalidFieldRef} from './ErrorScroller';
 
 export interface Labelling {
   label: string;
@@ -20,8 +21,9 @@ export function FieldFrame({
   error,
   children,
 }: Labelling & {children: ReactNode}): ReactElement {
+  const ref = useInvalidFieldRef(Boolean(error));
   return (
-    <Column gap="xs">
+    <Column ref={ref} gap="xs">
       <Text variant="label" color="action">
         {label}
       </Text>

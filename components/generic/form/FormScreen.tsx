@@ -1,10 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useRef} from 'react';
 import {type FieldValues, useFormState, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 import {changedFields} from '../../../models/sync/edits';
 import {PageTitle} from '../PageTitle';
 import {Screen} from '../Screen';
+import {ErrorScroller} from './ErrorScroller';
 import {LeaveGuard} from './LeaveGuard';
 import {SaveBar} from './SaveBar';
 import {useSaving} from './use-saving';
@@ -34,7 +36,10 @@ export function FormScreen<Values extends FieldValues>({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [phase, runSave] = useSaving(onSaved ?? navigation.goBack);
-  const {defaultValues, errors} = useFormState({control: form.control});
+  const scrollRef = useRef<ScrollView>(null);
+  const {defaultValues, errors, submitCount} = useFormState({
+    control: form.control,
+  });
   const changesIn = (values: Values): Partial<Values> =>
     changedFields(defaultValues as Partial<Values>, values);
   const isChanged = useWatch({
@@ -47,6 +52,7 @@ export function FormScreen<Values extends FieldValues>({
 
   return (
     <Screen
+      scrollRef={scrollRef}
       footer={
         <SaveBar
           label={saveLabel ?? t('actions.save')}
@@ -55,8 +61,10 @@ export function FormScreen<Values extends FieldValues>({
           onPress={submit}
         />
       }>
-      <PageTitle title={title} subtitle={subtitle} />
-      {children}
+      <ErrorScroller scrollRef={scrollRef} submitCount={submitCount}>
+        <PageTitle title={title} subtitle={subtitle} />
+        {children}
+      </ErrorScroller>
       <LeaveGuard hasUnsavedWork={isChanged && phase !== 'saved'} />
     </Screen>
   );
