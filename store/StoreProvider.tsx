@@ -44,8 +44,16 @@ export function StoreProvider({adapters, children}: Props): ReactElement {
 
   useEffect(() => {
     void store.dispatch(startSession());
-    return network.watch(isOnline => store.dispatch(networkChanged(isOnline)));
-  }, [store, network]);
+    // Android can recreate the activity, and mount a second session in the same runtime.
+    return () => {
+      void store.services.session.close();
+    };
+  }, [store]);
+
+  useEffect(
+    () => network.watch(isOnline => store.dispatch(networkChanged(isOnline))),
+    [store, network],
+  );
 
   useEffect(
     () =>

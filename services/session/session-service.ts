@@ -6,6 +6,7 @@ import {type Account, openAccount} from '../account';
 import {ApiError} from '../backend/api-error';
 import {redeemCode, revokeGrant, sendCode} from '../backend/auth-api';
 import {forgetSignIn, readSignIn, saveSignIn} from '../backend/saved-sign-in';
+import {NO_COMMIT} from '../database/database';
 import type {Adapters} from '../ports';
 import {claimDatabase, eraseStorage, handOverDatabase} from './account-storage';
 
@@ -22,6 +23,8 @@ export type AccountChangeChoice = 'upload' | 'erase';
 export interface SessionService {
   /** Picks up the saved sign-in, without the network. */
   restore(): Promise<void>;
+  /** Lets queued writes finish, then aborts the account's requests and rejects its later writes. */
+  close(): Promise<void>;
   requestCode(email: string, language: Language): Promise<void>;
   verifyCode(email: string, code: string): Promise<void>;
   resolveAccountChange(choice: AccountChangeChoice): Promise<void>;
@@ -152,6 +155,12 @@ export function createSessionService({
 
   return {
     restore: () => inTurn(restore),
+
+    close: () =>
+      withOpened(async ({account}) => {
+        await account.db.write(async () => NO_COMMIT);
+        close();
+      }),
 
     requestCode: async (email, language) =>
       sendCode(apiUrl, {email: normalised(email), language}),

@@ -10,16 +10,19 @@ import {saveSignIn} from '../../services/backend/saved-sign-in';
 import {useAccount, useAppDispatch, useAppSelector} from '../../store/hooks';
 import {signOut} from '../../store/session-slice';
 import {StoreProvider} from '../../store/StoreProvider';
+import {newDive} from '../support/local-data';
 import {createDisk, createTestNetwork, portsOf} from '../support/memory-ports';
 
 jest.mock('../../services/backend/http', () => ({sendJson: jest.fn()}));
 
 const EMAIL = 'ada@example.com';
 const requests = jest.mocked(sendJson);
+let account;
 let dispatch;
 
 function Logbook() {
-  const {email} = useAccount();
+  account = useAccount();
+  const {email} = account;
   const {phase} = useAppSelector(state => state.session);
   const {isOnline} = useAppSelector(state => state.sync);
   dispatch = useAppDispatch();
@@ -82,4 +85,19 @@ test('a screen on its way out after a sign-out still has its account', async () 
   await start({isOnline: true});
   await act(() => dispatch(signOut()).unwrap());
   expect(screen.getByText(`${EMAIL} signedOut online`)).toBeTruthy();
+});
+
+test('a write queued before unmounting is committed', async () => {
+  await start({isOnline: false});
+  const save = account.records.save([newDive()]);
+  screen.unmount();
+
+  await expect(save).resolves.toBeUndefined();
+});
+
+test('a write after unmounting is rejected', async () => {
+  await start({isOnline: false});
+  await screen.unmountAsync();
+
+  await expect(account.records.save([newDive()])).rejects.toThrow('closed');
 });
