@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {PAGE_MARGIN, radius, space} from '../../stylesheets/tokens';
 import {themedStyles} from '../../stylesheets/use-theme';
@@ -48,7 +48,9 @@ export function Sheet({title, onClose, footer, children}: Props): ReactElement {
           contentContainerStyle={styles.block}>
           {children}
         </ScrollView>
-        {footer ? <View style={styles.block}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.block, styles.footer]}>{footer}</View>
+        ) : null}
       </View>
     </Overlay>
   );
@@ -70,4 +72,9 @@ const useStyles = themedStyles(theme => ({
     paddingRight: space.xs,
   },
   block: {gap: space.md, padding: PAGE_MARGIN, paddingTop: space.xs},
+  footer: {
+    paddingTop: space.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: theme.hairline,
+  },
 }));
