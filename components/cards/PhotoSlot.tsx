@@ -1,7 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 import type {Card, CardSide} from '../../models/cards/wallet';
 import type {KeptPhoto} from '../../services/photos/photo-service';
 import {Button} from '../generic/Button';
@@ -26,11 +25,6 @@ export function PhotoSlot({
   const [isOpen, setOpen] = useState(false);
   const label = t(`cards.photos.${side}.${photoId ? 'change' : 'add'}`);
 
-  function open(): void {
-    Keyboard.dismiss();
-    setOpen(true);
-  }
-
   function remove(): void {
     setOpen(false);
     onChange(null);
@@ -38,7 +32,12 @@ export function PhotoSlot({
 
   return (
     <>
-      <CardPhoto side={side} photoId={photoId} label={label} onPress={open} />
+      <CardPhoto
+        side={side}
+        photoId={photoId}
+        label={label}
+        onPress={() => setOpen(true)}
+      />
       {isOpen && (
         <PhotoSourceSheet
           title={label}

@@ -1,7 +1,6 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 import type {CalendarDate} from '../../models/calendar';
 import {Chip} from '../generic/Chip';
 import {Calendar} from '../generic/form/Calendar';
@@ -25,11 +24,6 @@ export function DayPicker({date, onChange}: Props): ReactElement {
       ? t('diveForm.today', {date: format.date(date, 'dayAndMonth')})
       : format.date(date);
 
-  function open(): void {
-    Keyboard.dismiss();
-    setOpen(true);
-  }
-
   function pick(picked: CalendarDate): void {
     setOpen(false);
     onChange(picked);
@@ -41,7 +35,7 @@ export function DayPicker({date, onChange}: Props): ReactElement {
         icon={CalendarIcon}
         label={label}
         spokenLabel={`${title}: ${label}`}
-        onPress={open}
+        onPress={() => setOpen(true)}
       />
       {isOpen && (
         <Sheet title={title} onClose={() => setOpen(false)}>
