@@ -20,7 +20,7 @@ import {DeepPanel} from '../generic/DeepPanel';
 import {useSchemaForm} from '../generic/form/use-schema-form';
 import {useFormat} from '../generic/hooks/use-format';
 import {useLiveQuery, useProfile} from '../generic/hooks/use-live-query';
-import {SideBySide} from '../generic/Layout';
+import {Row} from '../generic/Layout';
 import {PageTitle} from '../generic/PageTitle';
 import {Screen} from '../generic/Screen';
 import {type RouteProps, useAppNavigation} from '../routes';
@@ -102,7 +102,7 @@ function Calculator({profile, digest, waterTempC}: Props): ReactElement {
         />
         <WhyLine advice={advice} dives={dives} />
       </DeepPanel>
-      <SideBySide>
+      <Row wrap>
         <WeightCheck style={styles.action} />
         <Button
           label={t('advice.logWithKit')}
@@ -110,7 +110,7 @@ function Calculator({profile, digest, waterTempC}: Props): ReactElement {
           onPress={logDive}
           style={styles.action}
         />
-      </SideBySide>
+      </Row>
       <Inputs form={form} profile={profile} />
       {inputs && advice && (
         <>
