@@ -78,6 +78,8 @@ export const fullLogbook: Tour = async ({phone, page, t, button, shot}) => {
   await field('site').clear();
   await button(t('diveForm.saveDive')).click();
   await page.getByText(t('log.pending')).waitFor();
+  await shot('saved');
+  await page.getByText(t('diveForm.saved')).waitFor({state: 'hidden'});
   await shot('list');
 
   await page.getByRole('searchbox').fill('kraken');
