@@ -65,8 +65,7 @@ export async function query<Row extends QueryResultRow>(
     return withConnection(db, client => query<Row>(client, sql, values));
   }
   try {
-    const statement = typeof sql === 'string' ? {text: sql} : sql;
-    return (await db.query<Row>({...statement, values})).rows;
+    return (await db.query<Row>(sql, values)).rows;
   } catch (error) {
     if (error instanceof DatabaseError && !OUTAGE_STATE.test(`${error.code}`)) {
       throw error;

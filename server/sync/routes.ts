@@ -62,7 +62,9 @@ export function syncRoutes(context: ServerContext): Router {
       if ('records' in answer && answer.records.length > 0) {
         await compress(request, response);
       }
-      response.type('json').send(toJson(answer));
+      // `response.send` parses and rewrites this header on every request.
+      response.setHeader('Content-Type', 'application/json; charset=utf-8');
+      response.end(toJson(answer));
     },
   );
 }

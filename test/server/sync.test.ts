@@ -87,7 +87,7 @@ test('looks records up by key in an account that the statistics have not seen', 
     accountId,
     dives.map(({id}) => id),
   );
-  const [{text, values}] = spy.query.mock.calls[0];
+  const [text, values] = spy.query.mock.calls[0];
   const plan = JSON.stringify(
     (await pool.query(`EXPLAIN ${text}`, values)).rows,
   );
