@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {largeLogbook} from '../../../dev/demo/large-logbook';
+import {advise} from '../../../models/advice';
 import {
   comfortPoints,
   tallyWindow,
@@ -18,7 +19,6 @@ import {
 } from '../../../services/advice-service';
 import {PAGE_SIZE} from '../../../services/logbook/logbook-service';
 import {newDive, openTestData} from '../../support/local-data';
-import {adviseFromDives} from './advise-from-dives';
 import {diveFields, maybe, questionFields} from './arbitraries';
 
 // The limits, and both sides of the edges of the window around 24 °C.
@@ -78,7 +78,7 @@ describe.each([
 
   test('gives the same advice as the whole logbook', () =>
     holds(async (question, data, dives) => {
-      const {citedDiveIds, ...expected} = adviseFromDives(question, dives);
+      const {citedDiveIds, ...expected} = advise(question, dives);
       const {citedDiveIds: groupIds, ...advice} = await readAdvice(
         data,
         question,

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {advise} from '../../../models/advice';
 import {distinctPersonalLead} from '../../../models/advice/lead';
 import {
   stepOfSuit,
@@ -7,11 +8,10 @@ import {
   warmthOf,
 } from '../../../models/advice/steps';
 import cases from '../../fixtures/advice-cases.json';
-import {adviseFromDives} from './advise-from-dives';
 import {diveFields, questionFields} from './arbitraries';
 
 test.each(cases)('$name', ({question, dives, expect: expected}) => {
-  expect(adviseFromDives(question, dives)).toMatchObject(expected);
+  expect(advise(question, dives)).toMatchObject(expected);
 });
 
 const felt = (comfort, step, waterTempC) => ({
@@ -30,7 +30,7 @@ test.each([
   ['confirmedByOk', [felt('ok', '5', 24)]],
   ['unchanged', [felt('ok', '7', 24)]],
 ])('the reason at 24 °C is %s', (reason, dives) => {
-  expect(adviseFromDives({waterTempC: 24}, dives).reason).toBe(reason);
+  expect(advise({waterTempC: 24}, dives).reason).toBe(reason);
 });
 
 test.each([
@@ -38,7 +38,7 @@ test.each([
   ['a thinner suit in warmer water', felt('cold', '3', 27), null],
   ['the suggested suit in colder water', felt('cold', '5', 21), null],
 ])('caution after being cold in %s', (_, dive, cautionDiveId) => {
-  expect(adviseFromDives({waterTempC: 24}, [dive])).toMatchObject({
+  expect(advise({waterTempC: 24}, [dive])).toMatchObject({
     suggestedStep: '5',
     cautionDiveId,
   });
@@ -48,7 +48,7 @@ test.each([
   [10, false],
   [9.9, true],
 ])('%d °C is drysuit water: %s', (waterTempC, expected) => {
-  expect(adviseFromDives({waterTempC}, []).isDrysuitWater).toBe(expected);
+  expect(advise({waterTempC}, []).isDrysuitWater).toBe(expected);
 });
 
 test.each(SUIT_STEPS)(
@@ -67,8 +67,8 @@ describe('for any logbook', () => {
 
   test('adding a cold dive never thins the suit', () =>
     holds((question, dives, dive) => {
-      const before = adviseFromDives(question, dives).suggestedStep;
-      const after = adviseFromDives(question, [
+      const before = advise(question, dives).suggestedStep;
+      const after = advise(question, [
         {...dive, comfort: 'cold'},
         ...dives,
       ]).suggestedStep;
@@ -77,9 +77,7 @@ describe('for any logbook', () => {
 
   test('short of a drysuit, the suit is thicker than every cold one in the window', () =>
     holds((question, dives) => {
-      const suggested = warmthOf(
-        adviseFromDives(question, dives).suggestedStep,
-      );
+      const suggested = warmthOf(advise(question, dives).suggestedStep);
       const asThickOrThicker = dives
         .filter(
           dive =>
@@ -96,7 +94,7 @@ describe('for any logbook', () => {
 
   test('lead is a non-negative multiple of 0.5', () =>
     holds((question, dives) => {
-      const {leadKg, personalLeadKg} = adviseFromDives(question, dives);
+      const {leadKg, personalLeadKg} = advise(question, dives);
       for (const kg of [leadKg, personalLeadKg ?? 0]) {
         expect(kg).toBeGreaterThanOrEqual(0);
         expect(kg % 0.5).toBe(0);
@@ -108,7 +106,7 @@ describe('for any logbook', () => {
     change =>
       holds((question, dives) => {
         const [before, after] = [question, {...question, ...change}].map(
-          asked => adviseFromDives(asked, dives),
+          asked => advise(asked, dives),
         );
         expect(after.leadKg).toBeLessThanOrEqual(before.leadKg);
         expect(after.personalLeadKg ?? 0).toBeLessThanOrEqual(
@@ -125,7 +123,7 @@ test.each([
 ])(
   'the figure from the log is shown apart unless it equals another: %s',
   (_, dive, shown) => {
-    const advice = adviseFromDives({waterTempC: 24, bodyWeightKg: 80}, [
+    const advice = advise({waterTempC: 24, bodyWeightKg: 80}, [
       {...felt('ok', '5', 24), ...dive},
     ]);
     expect(distinctPersonalLead(advice)).toBe(shown);

@@ -1,3 +1,4 @@
+import {advise} from '../../../models/advice';
 import {
   answerableInputs,
   kitToWear,
@@ -13,7 +14,6 @@ import {SUIT_OF_STEP, warmthToSpare} from '../../../models/advice/steps';
 import {ratedDives} from '../../../models/advice/suit';
 import {roughSuitSize} from '../../../models/advice/suit-size';
 import {shownValue} from '../../../models/units';
-import {adviseFromDives} from './advise-from-dives';
 
 const TYPED = {...OPENING_INPUTS, bodyWeightKg: 80, heightCm: 180};
 
@@ -39,9 +39,7 @@ test.each([
   [{bodyWeightKg: 'heavy'}, null],
   [{tankLitres: 500}, null],
 ])('typing %o keeps the suit, and gives %p kg of lead', (change, leadKg) => {
-  expect(
-    adviseFromDives(answerableInputs({...TYPED, ...change}), []),
-  ).toMatchObject({
+  expect(advise(answerableInputs({...TYPED, ...change}), [])).toMatchObject({
     suggestedStep: '5',
     leadKg,
   });
@@ -55,7 +53,7 @@ test('the breakdown has each term that applies', () => {
     tankLitres: 12,
   };
 
-  expect(adviseFromDives(question, [])).toMatchObject({
+  expect(advise(question, [])).toMatchObject({
     leadKg: 9,
     leadTerms: [
       {kind: 'body', kg: 8},
@@ -77,7 +75,7 @@ describe('the kit to wear', () => {
     ],
     ['no lead without a body weight', OPENING_INPUTS, [], null],
   ])('has %s', (_, question, dives, leadKg) => {
-    expect(kitToWear(adviseFromDives(question, dives), 'metric')).toEqual({
+    expect(kitToWear(advise(question, dives), 'metric')).toEqual({
       suitType: 'full',
       suitThicknessMm: 5,
       leadKg,
@@ -85,7 +83,7 @@ describe('the kit to wear', () => {
   });
 
   test('has whole pounds in imperial', () => {
-    const {leadKg} = kitToWear(adviseFromDives(TYPED, []), 'imperial');
+    const {leadKg} = kitToWear(advise(TYPED, []), 'imperial');
     expect(shownValue('lead', leadKg, 'imperial')).toBe(12);
   });
 });
