@@ -58,6 +58,8 @@ module.exports = {
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
   ignorePatterns: ['/android', '/ios', '/dist', '/test-results'],
+  // React Native's source is Flow, which the TypeScript parser rejects.
+  settings: {'import/ignore': ['node_modules']},
   rules: {
     curly: 'error',
     'no-void': ['error', {allowAsStatement: true}],
