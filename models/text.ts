@@ -51,3 +51,8 @@ export function clip(text: string, maxLength: number): string {
   const cut = text.slice(0, maxLength);
   return isStorable(cut) ? cut : cut.slice(0, -1);
 }
+
+/** The `names` that contain `query`, ignoring case and accents. */
+export function filterNames(names: readonly string[], query: string): string[] {
+  return names.filter(name => fold(name).includes(fold(query.trim())));
+}

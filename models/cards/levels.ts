@@ -1,4 +1,4 @@
-import {fold} from '../text';
+import {filterNames, fold} from '../text';
 import type {CertificationData} from './certification';
 
 /** What picking a level fills in. The diver can change both values. */
@@ -108,5 +108,5 @@ export function namesMatching(
 ): string[] {
   return names.some(name => isSameName(name, typed))
     ? []
-    : names.filter(name => fold(name).includes(fold(typed.trim())));
+    : filterNames(names, typed);
 }

@@ -22,11 +22,6 @@ export function withoutRepeats(names: readonly string[]): string[] {
   return names.filter((name, index) => folded.indexOf(fold(name)) === index);
 }
 
-/** The `names` that contain `query`, ignoring case and accents. */
-export function filterNames(names: readonly string[], query: string): string[] {
-  return names.filter(name => fold(name).includes(fold(query.trim())));
-}
-
 export function labelsOf(dive: DiveData): Record<LabelKind, string[]> {
   return {
     location: [dive.location].filter(isPresent),

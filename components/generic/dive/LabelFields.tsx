@@ -4,7 +4,6 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {type DiveData, MAX_TAGS} from '../../../models/dives/dive';
 import {
-  filterNames,
   type LabelKind,
   splitLastName,
   splitNames,
@@ -12,6 +11,7 @@ import {
   withoutRepeats,
 } from '../../../models/dives/labels';
 import {MAX_NAME_LENGTH} from '../../../models/fields';
+import {filterNames} from '../../../models/text';
 import {suggestLabels} from '../../../services/logbook/label-service';
 import {Suggestions} from '../form/Suggestions';
 import {TextBox, type TextBoxProps} from '../form/TextBox';
