@@ -21,7 +21,7 @@ export function ShownPhoto({
   const {t} = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const photoId = card[side];
-  const photo = useRecord('photo', photoId ?? undefined);
+  const photo = useRecord('photo', uncropped && photoId ? photoId : undefined);
   if (photoId === null) {
     return null;
   }
@@ -32,9 +32,7 @@ export function ShownPhoto({
         side={side}
         photoId={photoId}
         label={t(`cards.photos.${side}.name`)}
-        aspectRatio={
-          uncropped && photo ? photo.width / photo.height : undefined
-        }
+        aspectRatio={photo ? photo.width / photo.height : undefined}
         onPress={() => setOpen(true)}
       />
       {isOpen && (
